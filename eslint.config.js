@@ -1,0 +1,37 @@
+import js from "@eslint/js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import expo from "eslint-config-expo/flat.js";
+import globals from "globals";
+import typescript from "typescript-eslint";
+
+const forbid = (...group) => ({
+    "no-restricted-imports": [
+        "error",
+        { patterns: [{ group, message: "See the workspace boundaries in docs/architecture.md." }] },
+    ],
+});
+
+export default defineConfig(
+    globalIgnores(["**/dist", "**/.expo", ".data", "mobile/android", "mobile/ios", "test-results"]),
+    {
+        files: ["mobile/**"],
+        extends: [expo],
+        languageOptions: { globals: { ...globals.jest, ...globals.node } },
+        rules: {
+            ...forbid("@loan-account/server", "**/server/src/**"),
+            // The type checker and the bundler already prove these, and they are slow.
+            "import/namespace": "off",
+            "import/no-unresolved": "off",
+            "import/no-named-as-default": "off",
+            "import/no-named-as-default-member": "off",
+        },
+    },
+    {
+        ignores: ["mobile/**"],
+        extends: [js.configs.recommended, typescript.configs.recommended],
+        languageOptions: { globals: { ...globals.node, ...globals.browser } },
+    },
+    { files: ["**/*.{ts,tsx}"], rules: { "@typescript-eslint/no-explicit-any": "error" } },
+    { files: ["core/**"], rules: forbid("@loan-account/*", "**/server/**", "**/mobile/**") },
+    { files: ["server/**"], rules: forbid("@loan-account/mobile", "**/mobile/src/**") },
+);
