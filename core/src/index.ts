@@ -1,0 +1,15 @@
+// Only the schemas' types are here. The schemas themselves come from "@loan-account/core/schemas",
+// which keeps zod out of the app's first screen.
+export type * from "./schemas";
+
+export * from "./catalogue";
+export * from "./days";
+export * from "./digits";
+export * from "./mobile";
+export * from "./money";
+export * from "./paying";
+export * from "./people";
+export * from "./problems";
+export * from "./schedule";
+export * from "./signIn";
+export * from "./standing";

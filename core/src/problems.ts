@@ -1,0 +1,86 @@
+/**
+ * Every error code, with its English text. A code is an error's `code` or a value in its `fields`;
+ * the API sends this text as `message`, and the app translates by code.
+ */
+export const PROBLEMS = {
+    invalidInput: "Some details need correcting.",
+    badRequest: "The request could not be read.",
+    unauthenticated: "Please sign in again.",
+    notFound: "We could not find that record.",
+    tooLarge: "That is too large to send.",
+    rateLimited: "Too many tries. Please wait a little and try again.",
+    unavailable: "The service is not available just now. Please try again.",
+    internal: "Something went wrong on our side. Please try again.",
+    profileRequired: "Fill in your profile first.",
+    idempotencyKeyReused: "This was already sent with different details.",
+
+    required: "This is needed.",
+    invalid: "This value is not valid.",
+    tooLong: "This is too long.",
+    textInvalid: "This has characters that cannot be saved.",
+    cursorInvalid: "This page marker is not valid. Start from the first page.",
+    mobileInvalid: "Enter a 10-digit mobile number that starts with 6, 7, 8 or 9.",
+    nameInvalid: "Enter a name, using letters.",
+    emailInvalid: "Enter an email address such as name@example.com.",
+    pinCodeInvalid: "Enter a 6-digit PIN code.",
+    stateInvalid: "Choose a state.",
+    productInvalid: "Choose a loan product.",
+    dateInvalid: "Enter a valid date.",
+    tooYoung: "You must be 18 or older.",
+    dobLocked: "Only the lender can change a borrower's date of birth. Raise a request.",
+    amountInvalid: "Enter an amount in rupees, such as 12,500.",
+
+    termsRequired: "Accept the terms and privacy policy to continue.",
+    codeInvalid: "Enter the 6-digit code.",
+    otpWrong: "That code is not right.",
+    otpExpired: "That code has expired. Ask for a new one.",
+    otpLocked: "Too many wrong codes. This number is locked for 30 minutes.",
+    resendTooSoon: "Wait a few seconds before asking for another code.",
+    resendLimit: "No resends are left for now. Use the last code, or try later.",
+    tooManyCodes: "Too many codes have been asked for. Please try later.",
+    smsFailed: "We could not send the SMS. Please try again.",
+
+    loanNotOpen: "This loan is closed, so there is nothing to pay.",
+    paymentTooSmall: "Pay at least ₹1.",
+    paymentAboveOutstanding: "This is more than the outstanding balance.",
+    duplicatePayment: "A payment on this loan is still pending.",
+    paymentsUnavailable: "Online payment is not available just now.",
+
+    ownNumber: "You cannot refer your own number.",
+    alreadyReferred: "This number has already been referred.",
+    consentRequired: "Confirm that your friend agreed to be contacted.",
+    referralLimit: "You have used all 20 referrals for this month.",
+
+    loanAmountRange: "Enter an amount from ₹50,000 to ₹5,00,00,000.",
+    tenureRange: "Enter a tenure from 12 to 84 months.",
+    applicationOpen: "You already have an open application for this product.",
+
+    loanRequired: "Choose the loan that this is about.",
+    descriptionLength: "Describe it in 10 to 1,000 characters.",
+    tooManyAttachments: "You can attach up to 3 photos.",
+    attachmentTooLarge: "A photo must be 5 MB or less.",
+    attachmentType: "A photo must be a JPEG or PNG image.",
+    commentsClosed: "This request is finished, so it takes no more comments.",
+} as const;
+
+export type ProblemCode = keyof typeof PROBLEMS;
+
+export function isProblemCode(text: string): text is ProblemCode {
+    return Object.keys(PROBLEMS).includes(text);
+}
+
+interface Issue {
+    path: readonly PropertyKey[];
+    message: string;
+}
+
+/** The first problem of each field. Schemas put a code where zod expects a message. */
+export function fieldProblems(issues: readonly Issue[]): Record<string, ProblemCode> {
+    const fields: Record<string, ProblemCode> = {};
+    for (const { path, message } of issues) {
+        fields[path.map(String).join(".") || "body"] ??= isProblemCode(message)
+            ? message
+            : "invalid";
+    }
+    return fields;
+}

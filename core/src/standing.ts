@@ -1,0 +1,90 @@
+import { addDays, type Day } from "./days";
+import { sumPaise, type Paise } from "./money";
+import type { Due, Loan } from "./schemas/loans";
+import { SESSION_DAYS } from "./signIn";
+
+export const LOAN_STATUSES = ["active", "overdue", "closed", "foreclosed"] as const;
+export type LoanStatus = (typeof LOAN_STATUSES)[number];
+
+/** `settled` is an unpaid instalment of a loan that the lender closed or foreclosed. */
+export const INSTALMENT_STATES = [
+    "upcoming",
+    "due",
+    "paid",
+    "partPaid",
+    "overdue",
+    "settled",
+] as const;
+export type InstalmentState = (typeof INSTALMENT_STATES)[number];
+
+export const DUE_WINDOW_DAYS = 7;
+/** A loan carries its dues this far ahead, so a saved copy stays right for a whole session. */
+export const DUES_HORIZON_DAYS = SESSION_DAYS + DUE_WINDOW_DAYS + 1;
+
+export function isOpenLoan(loan: { status: LoanStatus }): boolean {
+    return loan.status === "active" || loan.status === "overdue";
+}
+
+/** The rule for an instalment's state, fixed to one day so that it is cheap to apply per row. */
+export function instalmentStateOn(today: Day) {
+    const dueBy = addDays(today, DUE_WINDOW_DAYS);
+    return (
+        row: { dueDate: Day; total: Paise; paidAmount: Paise },
+        loanIsOpen: boolean,
+    ): InstalmentState => {
+        if (row.paidAmount >= row.total) return "paid";
+        if (!loanIsOpen) return "settled";
+        if (row.dueDate < today) return "overdue";
+        if (row.paidAmount > 0) return "partPaid";
+        return row.dueDate <= dueBy ? "due" : "upcoming";
+    };
+}
+
+/** What a loan asks of its borrower on one day. */
+export interface LoanStanding {
+    status: LoanStatus;
+    /** `overdue + principalToCome + interestToCome` is the outstanding balance. */
+    overdue: Paise;
+    principalToCome: Paise;
+    interestToCome: Paise;
+    overdueCount: number;
+    overdueSince: Day | null;
+    /** Left on instalments that fall due from today to seven days on. */
+    dueSoon: Paise;
+    /** The first unpaid instalment that is not overdue. */
+    nextEmi: { dueDate: Day; amount: Paise } | null;
+    /** What Pay EMI offers: overdue and due instalments or, with none, the next one. */
+    amountDue: Paise;
+}
+
+type LoanBalances = Pick<Loan, "status" | "outstanding" | "principalOutstanding" | "dues">;
+
+export function loanStanding(loan: LoanBalances, today: Day): LoanStanding {
+    const dueBy = addDays(today, DUE_WINDOW_DAYS);
+    const late = loan.dues.filter((due) => due.dueDate < today);
+    const coming = loan.dues.filter((due) => due.dueDate >= today);
+    const overdue = sumPaise(late, leftOn);
+    const dueSoon = sumPaise(coming, (due) => (due.dueDate <= dueBy ? leftOn(due) : 0));
+    const principalToCome = loan.principalOutstanding - sumPaise(late, (due) => due.principal);
+    const nextEmi = coming[0] ? { dueDate: coming[0].dueDate, amount: leftOn(coming[0]) } : null;
+    const openStatus = late.length > 0 ? "overdue" : "active";
+    return {
+        status: isOpenLoan(loan) ? openStatus : loan.status,
+        overdue,
+        principalToCome,
+        interestToCome: loan.outstanding - overdue - principalToCome,
+        overdueCount: late.length,
+        overdueSince: late[0]?.dueDate ?? null,
+        dueSoon,
+        nextEmi,
+        amountDue: overdue + dueSoon || (nextEmi?.amount ?? 0),
+    };
+}
+
+export function leftOn(due: Due): Paise {
+    return due.principal + due.interest;
+}
+
+export function maskAccountNo(accountNo: string): string {
+    return `••••${accountNo.slice(-4)}`;
+}
