@@ -1,0 +1,18 @@
+/** Jest runs CommonJS, where `import()` needs an experimental flag, so tests get `require`. */
+const importAsRequire = ({ template }) => ({
+    visitor: {
+        CallExpression(path) {
+            if (path.node.callee.type !== "Import") return;
+            const [source] = path.node.arguments;
+            path.replaceWith(
+                template.expression.ast`Promise.resolve().then(() => require(${source}))`,
+            );
+        },
+    },
+});
+
+module.exports = (api) => ({
+    presets: ["babel-preset-expo"],
+    // Paper's plugin imports each component from its own file instead of the whole library.
+    plugins: ["react-native-paper/babel", ...(api.env("test") ? [importAsRequire] : [])],
+});

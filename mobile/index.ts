@@ -1,0 +1,7 @@
+import "./src/device/sharedChunk";
+
+import { registerRootComponent } from "expo";
+
+import App from "./App";
+
+registerRootComponent(App);

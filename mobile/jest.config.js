@@ -1,0 +1,16 @@
+const path = require("node:path");
+
+const lucide = path.dirname(require.resolve("lucide-react-native"));
+
+module.exports = {
+    preset: "jest-expo",
+    resolver: "react-native-worklets/jest/resolver.js",
+    testMatch: ["**/*.test.{js,ts,tsx}"],
+    setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
+    // The first render in a file compiles React Native, which is slow with a cold cache.
+    testTimeout: 60_000,
+    moduleNameMapper: {
+        "^lucide-react-native/icons/(.*)$": `${lucide}/icons/$1.js`,
+        "^@react-native-vector-icons/material-design-icons$": "<rootDir>/src/theme/PaperIcon.tsx",
+    },
+};

@@ -1,0 +1,30 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+    <head>
+        <meta charset="utf-8" />
+        <meta
+            name="viewport"
+            content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+        />
+        <title>%WEB_TITLE%</title>
+        <style>
+            html,
+            body,
+            #root {
+                height: 100%;
+                margin: 0;
+            }
+            body {
+                overflow: hidden;
+                background: #4f46e5;
+            }
+            #root {
+                display: flex;
+            }
+        </style>
+    </head>
+    <body>
+        <noscript>Turn on JavaScript to use this app.</noscript>
+        <div id="root"></div>
+    </body>
+</html>

@@ -1,0 +1,23 @@
+import { applications } from "./applications";
+import { auth } from "./auth";
+import { common } from "./common";
+import { ledger } from "./ledger";
+import { loans } from "./loans";
+import { pay } from "./pay";
+import { problems } from "./problems";
+import { profile } from "./profile";
+import { referrals } from "./referrals";
+import { requests } from "./requests";
+
+export const hi = {
+    applications,
+    auth,
+    common,
+    ledger,
+    loans,
+    pay,
+    problems,
+    profile,
+    referrals,
+    requests,
+};

@@ -1,0 +1,70 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getLocales } from "expo-localization";
+import { createInstance, type TFunction } from "i18next";
+import { initReactI18next, useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+
+import { en, type Strings } from "./en";
+import { asLanguage, type Language } from "./languages";
+
+export * from "./languages";
+
+declare module "i18next" {
+    interface CustomTypeOptions {
+        resources: { translation: Strings };
+    }
+}
+
+const STORAGE_KEY = "preference.language";
+
+const LOADERS: Record<Language, () => Promise<Strings>> = {
+    en: async () => en,
+    hi: async () => (await import("./hi")).hi,
+    ta: async () => (await import("./ta")).ta,
+};
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+    lng: "en",
+    fallbackLng: "en",
+    resources: { en: { translation: en } },
+    initAsync: false,
+    // React shows strings as text. Whatever builds HTML escapes it with `escapeHtml`.
+    interpolation: { escapeValue: false },
+    react: { useSuspense: false },
+});
+
+/** Gives a `t` for any language without switching the app to it. */
+export async function loadLanguage(language: Language): Promise<TFunction> {
+    if (!i18n.hasResourceBundle(language, "translation")) {
+        i18n.addResourceBundle(language, "translation", await LOADERS[language]());
+    }
+    return i18n.getFixedT(language);
+}
+
+async function apply(language: Language) {
+    await loadLanguage(language);
+    await i18n.changeLanguage(language);
+    if (Platform.OS === "web") document.documentElement.lang = language;
+}
+
+/** The language chosen before, else the first of the phone's languages that the app speaks. */
+export async function restoreLanguage(): Promise<void> {
+    const saved = await AsyncStorage.getItem(STORAGE_KEY);
+    const wanted = [saved, ...getLocales().map((locale) => locale.languageCode)];
+    await apply(wanted.map(asLanguage).find(Boolean) ?? "en");
+}
+
+export async function chooseLanguage(language: Language): Promise<void> {
+    await apply(language);
+    await AsyncStorage.setItem(STORAGE_KEY, language);
+}
+
+export function currentLanguage(): Language {
+    return asLanguage(i18n.language) ?? "en";
+}
+
+export function useLanguage(): Language {
+    return asLanguage(useTranslation().i18n.language) ?? "en";
+}

@@ -1,0 +1,41 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { lazyScreen, usePreloadedScreens } from "./lazyScreen";
+import type { StackParams } from "./routes";
+import { TabNavigator } from "./TabNavigator";
+
+const LoanDetail = lazyScreen(() => import("../screens/LoanDetailScreen"));
+const Schedule = lazyScreen(() => import("../screens/ScheduleScreen"));
+const PaymentHistory = lazyScreen(() => import("../screens/PaymentHistoryScreen"));
+const Statement = lazyScreen(() => import("../screens/StatementScreen"));
+const PayEmi = lazyScreen(() => import("../screens/PayEmiScreen"));
+const PaymentResult = lazyScreen(() => import("../screens/PaymentResultScreen"));
+const NewRequest = lazyScreen(() => import("../screens/NewRequestScreen"));
+const RequestDetail = lazyScreen(() => import("../screens/RequestDetailScreen"));
+const ApplicationForm = lazyScreen(() => import("../screens/ApplicationFormScreen"));
+const ApplicationDetail = lazyScreen(() => import("../screens/ApplicationDetailScreen"));
+const ReferralDetail = lazyScreen(() => import("../screens/ReferralDetailScreen"));
+const Devices = lazyScreen(() => import("../screens/DevicesScreen"));
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function SignedInNavigator() {
+    usePreloadedScreens();
+    return (
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="LoanDetail" component={LoanDetail} />
+            <Stack.Screen name="Schedule" component={Schedule} />
+            <Stack.Screen name="PaymentHistory" component={PaymentHistory} />
+            <Stack.Screen name="Statement" component={Statement} />
+            <Stack.Screen name="PayEmi" component={PayEmi} />
+            <Stack.Screen name="PaymentResult" component={PaymentResult} />
+            <Stack.Screen name="NewRequest" component={NewRequest} />
+            <Stack.Screen name="RequestDetail" component={RequestDetail} />
+            <Stack.Screen name="ApplicationForm" component={ApplicationForm} />
+            <Stack.Screen name="ApplicationDetail" component={ApplicationDetail} />
+            <Stack.Screen name="ReferralDetail" component={ReferralDetail} />
+            <Stack.Screen name="Devices" component={Devices} />
+        </Stack.Navigator>
+    );
+}

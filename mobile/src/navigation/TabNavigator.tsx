@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+
+import HomeScreen from "../screens/HomeScreen";
+import { lazyScreen } from "./lazyScreen";
+import type { TabParams } from "./routes";
+import { TabBar } from "./TabBar";
+
+const Apply = lazyScreen(() => import("../screens/ApplyScreen"));
+const Requests = lazyScreen(() => import("../screens/RequestsScreen"));
+const Refer = lazyScreen(() => import("../screens/ReferScreen"));
+const Profile = lazyScreen(() => import("../screens/ProfileScreen"));
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator() {
+    return (
+        <Tab.Navigator
+            screenOptions={{ headerShown: false }}
+            tabBar={(props) => <TabBar {...props} />}
+        >
+            <Tab.Screen name="Home" component={HomeScreen} />
+            <Tab.Screen name="Apply" component={Apply} />
+            <Tab.Screen name="Requests" component={Requests} />
+            <Tab.Screen name="Refer" component={Refer} />
+            <Tab.Screen name="Profile" component={Profile} />
+        </Tab.Navigator>
+    );
+}

@@ -1,0 +1,50 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import {
+    createNavigationContainerRef,
+    type CompositeScreenProps,
+    type NavigatorScreenParams,
+} from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabParams = {
+    Home: undefined;
+    Apply: undefined;
+    Requests: undefined;
+    Refer: undefined;
+    Profile: undefined;
+};
+
+export type StackParams = {
+    Tabs: NavigatorScreenParams<TabParams> | undefined;
+    LoanDetail: { loanId: string };
+    Schedule: { loanId: string };
+    PaymentHistory: { loanId: string };
+    Statement: { loanId: string };
+    /** `amount` is in paise. */
+    PayEmi: { loanId: string; amount?: number };
+    PaymentResult: { paymentId: string };
+    NewRequest: { loanId?: string; category?: string; description?: string } | undefined;
+    RequestDetail: { requestId: string };
+    ApplicationForm: { product: string };
+    ApplicationDetail: { applicationId: string };
+    ReferralDetail: { referralId: string };
+    Devices: undefined;
+};
+
+export type StackProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<
+    BottomTabScreenProps<TabParams, Name>,
+    NativeStackScreenProps<StackParams>
+>;
+
+declare global {
+    namespace ReactNavigation {
+        // Gives `useNavigation()` our routes.
+        // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+        interface RootParamList extends StackParams {}
+    }
+}
+
+/** For navigating from outside a screen, such as a tapped reminder. Check `isReady()` first. */
+export const navigationRef = createNavigationContainerRef<StackParams>();

@@ -1,0 +1,5 @@
+import { Text } from "react-native";
+
+export default function ApplicationDetailScreen() {
+    return <Text role="heading">ApplicationDetail</Text>;
+}

@@ -1,0 +1,5 @@
+import { Text } from "react-native";
+
+export default function ApplyScreen() {
+    return <Text role="heading">Apply</Text>;
+}

@@ -1,0 +1,5 @@
+import { Text } from "react-native";
+
+export default function NewRequestScreen() {
+    return <Text role="heading">NewRequest</Text>;
+}

@@ -1,0 +1,5 @@
+import { Text } from "react-native";
+
+export default function PaymentResultScreen() {
+    return <Text role="heading">PaymentResult</Text>;
+}

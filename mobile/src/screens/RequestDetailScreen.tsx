@@ -1,0 +1,5 @@
+import { Text } from "react-native";
+
+export default function RequestDetailScreen() {
+    return <Text role="heading">RequestDetail</Text>;
+}

@@ -1,0 +1,5 @@
+import { Text } from "react-native";
+
+export default function RequestsScreen() {
+    return <Text role="heading">Requests</Text>;
+}

@@ -1,0 +1,5 @@
+import { Text } from "react-native";
+
+export default function ScheduleScreen() {
+    return <Text role="heading">Schedule</Text>;
+}

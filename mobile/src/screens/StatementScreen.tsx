@@ -1,0 +1,5 @@
+import { Text } from "react-native";
+
+export default function StatementScreen() {
+    return <Text role="heading">Statement</Text>;
+}

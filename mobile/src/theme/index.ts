@@ -1,0 +1,4 @@
+export * from "./theme";
+export * from "./themeChoice";
+export * from "./ThemeProvider";
+export * from "./useStyles";

@@ -1,0 +1,81 @@
+// Exports the web build to mobile/dist. With --if-stale, only when its inputs have changed.
+import { spawnSync } from "node:child_process";
+import { createHash } from "node:crypto";
+import fs from "node:fs";
+import { createRequire } from "node:module";
+import path from "node:path";
+import { fileURLToPath } from "node:url";
+
+const root = fileURLToPath(new URL("..", import.meta.url));
+const mobile = path.join(root, "mobile");
+const dist = path.join(mobile, "dist");
+const stampFile = path.join(dist, ".inputs");
+
+const NOT_AN_INPUT = /^\.|^(node_modules|dist|android|ios|test)$|\.test\.|\.tsbuildinfo$/;
+
+function filesUnder(folder) {
+    return fs
+        .readdirSync(folder, { withFileTypes: true })
+        .filter((entry) => !NOT_AN_INPUT.test(entry.name))
+        .flatMap((entry) => {
+            const file = path.join(folder, entry.name);
+            return entry.isDirectory() ? filesUnder(file) : [file];
+        });
+}
+
+// Expo writes the app's configuration into the bundle, but Metro's cache does not notice a change.
+function hashOfSettings() {
+    return createHash("sha256")
+        .update(JSON.stringify([process.env.API_URL, process.env.SENTRY_DSN]))
+        .update(fs.readFileSync(path.join(mobile, "app.config.ts")))
+        .digest("hex");
+}
+
+function hashOfInputs() {
+    const hash = createHash("sha256").update(hashOfSettings());
+    const files = [
+        ...filesUnder(mobile),
+        ...filesUnder(path.join(root, "core")),
+        path.join(root, "package-lock.json"),
+        fileURLToPath(import.meta.url),
+    ];
+    for (const file of files.filter(fs.existsSync).sort()) {
+        hash.update(path.relative(root, file)).update(fs.readFileSync(file));
+    }
+    return hash.digest("hex");
+}
+
+function exportWeb() {
+    const expo = createRequire(path.join(mobile, "package.json")).resolve("expo/bin/cli");
+    const { status } = spawnSync(process.execPath, [expo, "export", "--platform", "web"], {
+        cwd: mobile,
+        stdio: "inherit",
+        env: {
+            ...process.env,
+            NODE_ENV: "production",
+            EXPO_OFFLINE: "1",
+            EXPO_NO_TELEMETRY: "1",
+            CI: "1",
+        },
+    });
+    if (status !== 0) process.exit(status ?? 1);
+}
+
+/** See mobile/src/device/sharedChunk.web.ts, which loads the chunk when it is first needed. */
+function deferSharedChunk() {
+    const page = path.join(dist, "index.html");
+    const html = fs.readFileSync(page, "utf8");
+    const script = /<script src="([^"]*\/__common-[^"]*)"[^>]*><\/script>/.exec(html);
+    if (!script) return;
+    const meta = `<meta name="shared-chunk" content="${script[1]}" />`;
+    fs.writeFileSync(page, html.replace(script[0], "").replace("</head>", `${meta}</head>`));
+}
+
+const inputs = hashOfInputs();
+const isFresh = fs.existsSync(stampFile) && fs.readFileSync(stampFile, "utf8") === inputs;
+
+if (!(isFresh && process.argv.includes("--if-stale"))) {
+    exportWeb();
+    deferSharedChunk();
+    fs.writeFileSync(stampFile, inputs);
+}
