@@ -1,15 +1,20 @@
 const { getSentryExpoConfig } = require("@sentry/react-native/metro");
 
+const { version } = require("./package.json");
+
 const config = getSentryExpoConfig(__dirname, {
     includeWebReplay: false,
     injectReleaseForWeb: false,
 });
+
+// The web bundle inlines the app's configuration, and Metro's cache would miss a change to it.
+config.cacheVersion = JSON.stringify([process.env.API_URL, process.env.SENTRY_DSN, version]);
+
 const resolveWithSentry = config.resolver.resolveRequest;
 
 // Errors are worded by our own strings, and the app shows no Sentry feedback form.
 const isUnused = (name, importer) =>
-    (name.endsWith("/locales/index.js") && /[\\/]zod[\\/]/.test(importer)) ||
-    (name.endsWith("/locales/index.cjs") && /[\\/]zod[\\/]/.test(importer)) ||
+    (name.includes("/locales/index.") && /[\\/]zod[\\/]/.test(importer)) ||
     name === "@sentry-internal/feedback";
 
 config.resolver.resolveRequest = (context, name, platform) => {

@@ -23,16 +23,10 @@ function filesUnder(folder) {
         });
 }
 
-// Expo writes the app's configuration into the bundle, but Metro's cache does not notice a change.
-function hashOfSettings() {
-    return createHash("sha256")
-        .update(JSON.stringify([process.env.API_URL, process.env.SENTRY_DSN]))
-        .update(fs.readFileSync(path.join(mobile, "app.config.ts")))
-        .digest("hex");
-}
-
 function hashOfInputs() {
-    const hash = createHash("sha256").update(hashOfSettings());
+    const hash = createHash("sha256").update(
+        JSON.stringify([process.env.API_URL, process.env.SENTRY_DSN]),
+    );
     const files = [
         ...filesUnder(mobile),
         ...filesUnder(path.join(root, "core")),

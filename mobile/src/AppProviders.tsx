@@ -3,6 +3,7 @@ import "./i18n";
 import type { ReactNode } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
+import { ToastProvider } from "./components/Toast";
 import { ThemeProvider } from "./theme";
 
 interface AppProvidersProps {
@@ -12,7 +13,9 @@ interface AppProvidersProps {
 export function AppProviders({ children }: AppProvidersProps) {
     return (
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <ThemeProvider>{children}</ThemeProvider>
+            <ThemeProvider>
+                <ToastProvider>{children}</ToastProvider>
+            </ThemeProvider>
         </SafeAreaProvider>
     );
 }

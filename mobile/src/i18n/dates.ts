@@ -1,3 +1,5 @@
+import { INDIA_OFFSET_MS } from "@loan-account/core";
+
 import { useLanguage } from ".";
 import type { Language } from "./languages";
 
@@ -27,8 +29,6 @@ function partOfDay(hour: number, [morning, afternoon, evening, night]: string[])
     if (hour < 12) return morning;
     return hour < 16 ? afternoon : evening;
 }
-
-const INDIA_OFFSET_MS = 330 * 60_000;
 
 /** A day (`2026-12-05`), or an instant as an ISO string or in milliseconds. */
 type When = string | number;

@@ -1,5 +1,6 @@
-export const LANGUAGES = ["en", "hi", "ta"] as const;
-export type Language = (typeof LANGUAGES)[number];
+import { LANGUAGES, type Language } from "@loan-account/core";
+
+export { LANGUAGES, type Language };
 
 /** Each in its own script, so that anyone can find theirs. */
 export const LANGUAGE_NAMES: Record<Language, string> = {

@@ -1,6 +1,9 @@
 import { useEffect, useState, type ComponentType } from "react";
 import { Platform } from "react-native";
 
+import { ErrorState } from "../components/ErrorState";
+import { LoadingState } from "../components/LoadingState";
+
 const PRELOAD_DELAY_MS = 1000;
 
 const loaders: (() => Promise<unknown>)[] = [];
@@ -29,7 +32,7 @@ export function lazyScreen<Props extends object>(
         }, [Screen, failed]);
 
         if (Screen) return <Screen {...props} />;
-        return null;
+        return failed ? <ErrorState onRetry={() => setFailed(false)} /> : <LoadingState />;
     };
 }
 

@@ -1,3 +1,4 @@
+import type { Product } from "@loan-account/core";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import {
     createNavigationContainerRef,
@@ -25,7 +26,7 @@ export type StackParams = {
     PaymentResult: { paymentId: string };
     NewRequest: { loanId?: string; category?: string; description?: string } | undefined;
     RequestDetail: { requestId: string };
-    ApplicationForm: { product: string };
+    ApplicationForm: { product: Product };
     ApplicationDetail: { applicationId: string };
     ReferralDetail: { referralId: string };
     Devices: undefined;

@@ -1,0 +1,45 @@
+import { fieldProblems } from "@loan-account/core";
+import { useField, useFormikContext, type FormikErrors, type FormikHelpers } from "formik";
+import type { ZodType } from "zod";
+
+/** Formik's `validate` from a zod schema. Each error is a problem code. */
+export function validateWith(schema: ZodType) {
+    return <Values>(values: Values) => {
+        const result = schema.safeParse(values);
+        return (result.success ? {} : fieldProblems(result.error.issues)) as FormikErrors<Values>;
+    };
+}
+
+interface Refusal {
+    refusedValues?: Record<string, unknown>;
+    refusedFields?: Record<string, string>;
+}
+
+/**
+ * Shows the API's `fields` beside the form's own, each until its value is changed. Formik's
+ * `setErrors` would lose them at the next blur. Says whether any of them is in the form.
+ */
+export function showFieldProblems<Values extends object>(
+    form: Pick<FormikHelpers<Values>, "setStatus">,
+    submitted: Values,
+    fields: Record<string, string> | undefined,
+): boolean {
+    form.setStatus({ refusedValues: submitted, refusedFields: fields });
+    return Object.keys(fields ?? {}).some((name) => name in submitted);
+}
+
+export function useFormField<Value>(name: string) {
+    const [{ value }, { touched, error }, { setValue, setTouched }] = useField<Value>(name);
+    const { status, submitCount } = useFormikContext();
+    const { refusedValues, refusedFields }: Refusal = status ?? {};
+    const refusal = refusedValues?.[name] === value ? refusedFields?.[name] : undefined;
+    // Passing through an empty field is not yet a mistake.
+    const isJudged = submitCount > 0 || (touched && value !== "");
+
+    return {
+        value,
+        error: (isJudged ? error : undefined) ?? refusal,
+        onChange: (next: Value) => void setValue(next),
+        onBlur: () => void setTouched(true),
+    };
+}

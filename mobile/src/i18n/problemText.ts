@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next";
+
+import { en, type Strings } from "./en";
+
+function isTranslated(code: string): code is keyof Strings["problems"] {
+    return Object.keys(en.problems).includes(code);
+}
+
+/** Words a problem code. Anything else is taken to be a sentence that is already translated. */
+export function useProblemText(): (codeOrText: string) => string {
+    const { t } = useTranslation();
+    return (code) => {
+        if (isTranslated(code)) return t(`problems.${code}`);
+        // A code from a newer server must not be shown raw.
+        return /^[a-z][A-Za-z]*$/.test(code) ? t("problems.invalid") : code;
+    };
+}
