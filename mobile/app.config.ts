@@ -1,13 +1,87 @@
 import type { ExpoConfig } from "expo/config";
 
+import { version } from "./package.json";
+
+const INDIGO = "#4F46E5";
+
+const appId = process.env.APP_ID || "com.example.loanaccount";
+const apiUrl = process.env.API_URL || undefined;
+
+// Gradle and Xcode bundle through `export:embed`. A web build may leave the address out and use
+// its own origin, and so may a plain `expo export`, which only proves that the bundles compile.
+const isRelease = process.env.NODE_ENV === "production";
+const needsApiUrl = apiUrl !== undefined || process.argv.includes("export:embed");
+if (isRelease && needsApiUrl && !apiUrl?.startsWith("https://")) {
+    throw new Error(`A release build needs an https:// API_URL, and it is ${apiUrl ?? "not set"}.`);
+}
+
+const FACE_ID_REASON = "Face ID opens your saved loan details when you have no connection.";
+
 const config: ExpoConfig = {
     name: "Loan Account",
     slug: "loan-account",
-    version: "0.1.0",
+    scheme: "loanaccount",
+    version,
+    icon: "./assets/icon.png",
     userInterfaceStyle: "automatic",
-    web: { output: "single" },
+    ios: {
+        bundleIdentifier: appId,
+        supportsTablet: true,
+        infoPlist: { CFBundleLocalizations: ["en", "hi", "ta"] },
+    },
+    android: {
+        package: appId,
+        allowBackup: false,
+        adaptiveIcon: {
+            foregroundImage: "./assets/adaptive-icon.png",
+            monochromeImage: "./assets/adaptive-icon.png",
+            backgroundColor: INDIGO,
+        },
+        // The template and libraries ask for some of these. The photo picker needs none of them.
+        blockedPermissions: [
+            "ACCESS_COARSE_LOCATION",
+            "ACCESS_FINE_LOCATION",
+            "READ_CONTACTS",
+            "READ_EXTERNAL_STORAGE",
+            "READ_MEDIA_IMAGES",
+            "READ_MEDIA_VIDEO",
+            "READ_SMS",
+            "RECEIVE_SMS",
+            "RECORD_AUDIO",
+            "SYSTEM_ALERT_WINDOW",
+            "WRITE_EXTERNAL_STORAGE",
+        ].map((name) => `android.permission.${name}`),
+    },
+    web: { output: "single", favicon: "./assets/favicon.png" },
+    plugins: [
+        // Plugins edit files in reverse order, so the first has the last word.
+        "./plugins/withoutPushEntitlement",
+        [
+            "expo-splash-screen",
+            { image: "./assets/splash.png", imageWidth: 120, backgroundColor: INDIGO },
+        ],
+        ["expo-notifications", { icon: "./assets/notification-icon.png", color: INDIGO }],
+        [
+            "expo-image-picker",
+            {
+                cameraPermission: "The camera takes the photos that you attach to a request.",
+                photosPermission: "The photos that you choose are attached to your request.",
+                microphonePermission: false,
+            },
+        ],
+        ["expo-local-authentication", { faceIDPermission: FACE_ID_REASON }],
+        ["expo-secure-store", { faceIDPermission: FACE_ID_REASON }],
+        "@react-native-community/datetimepicker",
+        [
+            "@sentry/react-native/expo",
+            {
+                organization: process.env.SENTRY_ORG ?? "",
+                project: process.env.SENTRY_PROJECT ?? "",
+            },
+        ],
+    ],
     experiments: { baseUrl: "/app" },
-    extra: { apiUrl: process.env.API_URL, sentryDsn: process.env.SENTRY_DSN },
+    extra: { apiUrl, sentryDsn: process.env.SENTRY_DSN },
 };
 
 export default config;

@@ -9,14 +9,20 @@ function defaultApiUrl(): string {
     if (Platform.OS === "web") {
         return __DEV__ ? `http://${location.hostname}:${DEMO_PORT}` : location.origin;
     }
-    if (!__DEV__) throw new Error("This build has no API address. Build it with API_URL set.");
     const metroHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, "") ?? "localhost";
     return `http://${metroHost}:${DEMO_PORT}`;
 }
 
+const apiUrl = (extra.apiUrl || defaultApiUrl()).replace(/\/+$/, "");
+
+// app.config.ts stops such a build. This holds if one is made some other way.
+if (!__DEV__ && Platform.OS !== "web" && !apiUrl.startsWith("https://")) {
+    throw new Error("A release build needs an https:// API_URL.");
+}
+
 export const config = {
     /** No trailing slash. */
-    apiUrl: (extra.apiUrl || defaultApiUrl()).replace(/\/+$/, ""),
+    apiUrl,
     sentryDsn: extra.sentryDsn || undefined,
     version: Constants.expoConfig?.version ?? "",
 };

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
+import { space } from "../theme";
 import { Card } from "./Card";
 import { RowSummary, type RowSummaryProps } from "./RowSummary";
 
@@ -16,7 +17,7 @@ interface CardRowProps extends RowSummaryProps {
 export function CardRow({ onPress, disabled, children, style, testID, ...summary }: CardRowProps) {
     return (
         <Card onPress={onPress} disabled={disabled} style={style} testID={testID}>
-            <RowSummary {...summary} />
+            <RowSummary padding={space.lg} {...summary} />
             {children}
         </Card>
     );

@@ -12,7 +12,7 @@ interface FigureRowProps {
 
 // What the screen's gutter and a card's padding take, and what a caption's letter needs.
 const MARGINS = 88;
-const LETTER_WIDTH = 7.5;
+const letterWidth = (word: string) => (/[\u0B80-\u0BFF]/.test(word) ? 9.5 : 7.5); // Tamil is wider
 
 /** Two or three divided numbers. They become label-and-value lines when columns would not fit. */
 export function FigureRow({ figures }: FigureRowProps) {
@@ -20,7 +20,7 @@ export function FigureRow({ figures }: FigureRowProps) {
     const { colors } = useTheme();
     const borderColor = useContext(OnGradient) ? onGradient.line : colors.border;
     const words = figures.flatMap(({ label, value }) => [...label.split(" "), value]);
-    const widest = Math.max(...words.map((word) => word.length)) * LETTER_WIDTH * fontScale;
+    const widest = Math.max(...words.map((word) => word.length * letterWidth(word))) * fontScale;
 
     if (widest > (width - MARGINS) / figures.length - space.sm) {
         return (

@@ -1,6 +1,6 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { PixelRatio, StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { layout } from "../styles";
 import { space, useTheme, type Tone } from "../theme";
@@ -23,7 +23,10 @@ export interface RowSummaryProps {
     chevron?: boolean;
 }
 
-/** The line that CardRow and LedgerRow share. Its right side drops below when it does not fit. */
+// Below this width, at normal text size, the value and status go under the words.
+const SIDE_BY_SIDE_FROM = 310;
+
+/** The line that CardRow and LedgerRow share. `padding` is what its container takes on each side. */
 export function RowSummary({
     icon,
     tone,
@@ -33,13 +36,16 @@ export function RowSummary({
     valueColor,
     status,
     chevron,
-}: RowSummaryProps) {
+    padding = 0,
+}: RowSummaryProps & { padding?: number }) {
     const { colors } = useTheme();
+    const { width, fontScale } = useWindowDimensions();
+    const stacked = (width - 2 * padding) / fontScale < SIDE_BY_SIDE_FROM;
     return (
         <View style={layout.row}>
             {icon ? <IconSquare icon={icon} tone={tone} /> : null}
-            <View style={styles.sides}>
-                <View style={styles.words}>
+            <View style={stacked ? styles.stacked : styles.sides}>
+                <View style={!stacked && styles.words}>
                     <AppText variant="strong">{title}</AppText>
                     {details ? (
                         <AppText variant="caption">
@@ -48,7 +54,7 @@ export function RowSummary({
                     ) : null}
                 </View>
                 {value || status ? (
-                    <View style={styles.figures}>
+                    <View style={stacked ? layout.spread : styles.figures}>
                         {value ? (
                             <AppText variant="strong" bold color={valueColor}>
                                 {value}
@@ -72,7 +78,8 @@ const styles = StyleSheet.create({
         columnGap: space.sm,
         rowGap: space.xs,
     },
-    words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 * PixelRatio.getFontScale() },
-    figures: { alignItems: "flex-end", gap: 2, maxWidth: "100%" },
+    words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+    stacked: { flex: 1, gap: space.xs },
+    figures: { marginLeft: "auto", alignItems: "flex-end", gap: 2, maxWidth: "100%" },
     status: { maxWidth: "100%" },
 });

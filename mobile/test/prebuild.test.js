@@ -1,0 +1,162 @@
+/** @jest-environment node */
+const { spawnSync } = require("node:child_process");
+const fs = require("node:fs");
+const os = require("node:os");
+const path = require("node:path");
+
+const mobile = path.join(__dirname, "..");
+const modules = path.join(path.dirname(require.resolve("expo/package.json")), "..");
+
+let project;
+
+function run(tool, args, env = {}) {
+    return spawnSync(process.execPath, [path.join(modules, "expo/bin", tool), ...args], {
+        cwd: project,
+        encoding: "utf8",
+        env: {
+            ...process.env,
+            NODE_ENV: "development",
+            API_URL: "",
+            APP_ID: "",
+            EXPO_OFFLINE: "1",
+            EXPO_NO_TELEMETRY: "1",
+            CI: "1",
+            ...env,
+        },
+    });
+}
+
+const read = (file) => fs.readFileSync(path.join(project, file), "utf8");
+
+beforeAll(() => {
+    project = fs.mkdtempSync(path.join(os.tmpdir(), "loan-account-prebuild-"));
+    for (const name of ["app.config.ts", "package.json", "index.ts", "assets", "plugins"]) {
+        fs.cpSync(path.join(mobile, name), path.join(project, name), { recursive: true });
+    }
+    fs.symlinkSync(modules, path.join(project, "node_modules"), "junction");
+    const { status, stderr } = run("cli", ["prebuild", "--no-install"], {
+        APP_ID: "org.test.loans",
+    });
+    if (status !== 0) throw new Error(stderr);
+}, 240_000);
+
+afterAll(() => fs.rmSync(project, { recursive: true }));
+
+function linkedPackages(platform) {
+    const ask = (command) =>
+        JSON.parse(run("autolinking", [command, "--platform", platform, "--json"]).stdout);
+    return [
+        ...ask("resolve").modules.map((module) => module.packageName),
+        ...Object.keys(ask("react-native-config").dependencies),
+    ];
+}
+
+describe("the Android project", () => {
+    const manifest = () => read("android/app/src/main/AndroidManifest.xml");
+    const permissions = (xml) => [...xml.matchAll(/<uses-permission[^>]*?name="([^"]+)"[^>]*>/g)];
+
+    test("has our name, id and icon", () => {
+        expect(read("android/app/src/main/res/values/strings.xml")).toContain(">Loan Account<");
+        expect(read("android/app/build.gradle")).toContain("applicationId 'org.test.loans'");
+        expect(read("android/app/src/main/res/values/colors.xml")).toContain(
+            'name="iconBackground">#4F46E5',
+        );
+        expect(read("android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml")).toContain(
+            "ic_launcher_foreground",
+        );
+    });
+
+    test("keeps backups and plain HTTP off", () => {
+        expect(manifest()).toContain('android:allowBackup="false"');
+        expect(manifest()).not.toContain('usesCleartextTraffic="true"');
+    });
+
+    test("asks for these permissions alone, counting its libraries', and has one notification library", () => {
+        const linked = linkedPackages("android");
+        const libraryManifests = linked
+            .map((name) => path.join(modules, name, "android/src/main/AndroidManifest.xml"))
+            .filter(fs.existsSync)
+            .map((file) => fs.readFileSync(file, "utf8"));
+        const all = [manifest(), ...libraryManifests].flatMap(permissions);
+        const removed = all
+            .filter(([tag]) => tag.includes('tools:node="remove"'))
+            .map(([, name]) => name);
+        const asked = new Set(
+            all.map(([, name]) => name).filter((name) => !removed.includes(name)),
+        );
+
+        expect([...asked].map((name) => name.replace("android.permission.", "")).sort()).toEqual([
+            "ACCESS_NETWORK_STATE",
+            "ACCESS_WIFI_STATE",
+            "CAMERA",
+            "INTERNET",
+            "POST_NOTIFICATIONS",
+            "RECEIVE_BOOT_COMPLETED",
+            "USE_BIOMETRIC",
+            "USE_FINGERPRINT",
+            "VIBRATE",
+        ]);
+        expect(linked).toContain("expo-notifications");
+        expect(linked).not.toContain("react-native-notifications");
+    });
+});
+
+describe("the iOS project", () => {
+    const info = () => read("ios/LoanAccount/Info.plist");
+
+    test("has our name, id and icon", () => {
+        expect(info()).toMatch(/CFBundleDisplayName<\/key>\s*<string>Loan Account</);
+        expect(read("ios/LoanAccount.xcodeproj/project.pbxproj")).toContain("org.test.loans");
+        expect(read("ios/LoanAccount/Images.xcassets/AppIcon.appiconset/Contents.json")).toContain(
+            "App-Icon-1024x1024",
+        );
+    });
+
+    test("explains the camera, photos and Face ID, and asks for nothing else", () => {
+        expect(
+            info()
+                .match(/NS\w+UsageDescription/g)
+                .sort(),
+        ).toEqual([
+            "NSCameraUsageDescription",
+            "NSFaceIDUsageDescription",
+            "NSPhotoLibraryUsageDescription",
+        ]);
+        expect(info()).not.toContain("Allow $(PRODUCT_NAME)");
+    });
+
+    test("has no push entitlement and one notification library", () => {
+        expect(read("ios/LoanAccount/LoanAccount.entitlements")).not.toContain("aps-environment");
+        const linked = linkedPackages("ios");
+        expect(linked).toContain("react-native-notifications");
+        expect(linked).not.toContain("expo-notifications");
+    });
+});
+
+describe("a release build", () => {
+    const bundle = [
+        "export:embed",
+        "--platform",
+        "android",
+        "--dev",
+        "false",
+        "--bundle-output",
+        "bundle.js",
+    ];
+
+    test.each([
+        ["http://loans.example.com", "it is http://loans.example.com"],
+        ["", "it is not set"],
+    ])("refuses the API address %j", (API_URL, reason) => {
+        const { status, stderr } = run("cli", bundle, { API_URL, NODE_ENV: undefined });
+        expect(stderr).toContain(`needs an https:// API_URL, and ${reason}`);
+        expect(status).not.toBe(0);
+    });
+
+    test("takes an HTTPS address", () => {
+        const env = { API_URL: "https://loans.example.com", NODE_ENV: "production" };
+        expect(JSON.parse(run("cli", ["config", "--json"], env).stdout).extra.apiUrl).toBe(
+            env.API_URL,
+        );
+    });
+});
