@@ -1,15 +1,16 @@
+import { useEffect } from "react";
+
 import { AppProviders } from "./src/AppProviders";
-import { NavigationRoot } from "./src/navigation/NavigationRoot";
-import { SignedInNavigator } from "./src/navigation/SignedInNavigator";
+import { SessionGate } from "./src/session/SessionGate";
+import { startSession } from "./src/session/start";
 import { usePreferencesRestored } from "./src/usePreferencesRestored";
 
 export default function App() {
+    useEffect(() => startSession(), []);
     if (!usePreferencesRestored()) return null;
     return (
         <AppProviders>
-            <NavigationRoot>
-                <SignedInNavigator />
-            </NavigationRoot>
+            <SessionGate />
         </AppProviders>
     );
 }

@@ -6,7 +6,7 @@ module.exports = {
     preset: "jest-expo",
     resolver: "react-native-worklets/jest/resolver.js",
     testMatch: ["**/*.test.{js,ts,tsx}"],
-    setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
+    setupFilesAfterEnv: ["<rootDir>/test/setup.js", "<rootDir>/test/setupPhone.js"],
     // The first render in a file compiles React Native, which is slow with a cold cache.
     testTimeout: 60_000,
     moduleNameMapper: {

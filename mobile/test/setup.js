@@ -7,13 +7,4 @@ jest.mock(
     () => require("react-native-safe-area-context/jest/mock").default,
 );
 
-jest.mock("expo-network", () => {
-    const online = { isConnected: true, isInternetReachable: true };
-    return {
-        useNetworkState: jest.fn(() => online),
-        getNetworkStateAsync: jest.fn(async () => online),
-        addNetworkStateListener: jest.fn(() => ({ remove() {} })),
-    };
-});
-
 require("../src/i18n");

@@ -1,5 +1,119 @@
-import { Text } from "react-native";
+import type { DeviceSession } from "@loan-account/core";
+import LogOut from "lucide-react-native/icons/log-out";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { errorText } from "../api";
+import { useDevices, useSignOutDevices } from "../api/devices";
+import { AppText } from "../components/AppText";
+import { Button } from "../components/Button";
+import { CardRow } from "../components/CardRow";
+import { ConfirmDialog } from "../components/ConfirmDialog";
+import { DetailFrame } from "../components/DetailFrame";
+import { Notice } from "../components/Notice";
+import { OfflineNotice } from "../components/OfflineNotice";
+import { QueryPlaceholder, SavedDataNotice } from "../components/QueryView";
+import { RowGap } from "../components/RowGap";
+import { StatusPill } from "../components/StatusPill";
+import { useDates } from "../i18n/dates";
+import { useCanWrite } from "../session";
+import { layout } from "../styles";
 
 export default function DevicesScreen() {
-    return <Text role="heading">Devices</Text>;
+    const { t } = useTranslation();
+    const dates = useDates();
+    const canWrite = useCanWrite();
+    const devices = useDevices();
+    const signOut = useSignOutDevices();
+    const [target, setTarget] = useState<DeviceSession | "all">();
+
+    const nameOf = (device: DeviceSession) => device.deviceName || t("auth.devices.unknown");
+    const signOutLabel = (device: DeviceSession) =>
+        t("auth.devices.signOutOne", { device: nameOf(device) });
+    const rows = [...(devices.data?.items ?? [])].sort((a, b) => +b.current - +a.current);
+    const handleClose = () => {
+        setTarget(undefined);
+        signOut.reset();
+    };
+
+    const renderDevice = ({ item: device }: { item: DeviceSession }) => (
+        <CardRow
+            icon={Smartphone}
+            title={nameOf(device)}
+            details={t("auth.devices.signedIn", { time: dates.dateTime(device.createdAt) })}
+        >
+            <View style={layout.spread}>
+                {device.current ? (
+                    <StatusPill centered tone="success" label={t("auth.devices.current")} />
+                ) : (
+                    <AppText variant="caption" style={layout.shrink}>
+                        {t("auth.devices.lastUsed", { time: dates.dateTime(device.lastSeenAt) })}
+                    </AppText>
+                )}
+                <Button
+                    compact
+                    variant="secondary"
+                    label={t("auth.devices.signOut")}
+                    aria-label={signOutLabel(device)}
+                    disabled={!canWrite && !device.current}
+                    onPress={() => setTarget(device)}
+                />
+            </View>
+        </CardRow>
+    );
+
+    const tray = (
+        <>
+            <OfflineNotice />
+            <Button
+                variant="danger"
+                icon={LogOut}
+                label={t("auth.devices.signOutAll")}
+                disabled={!canWrite}
+                onPress={() => setTarget("all")}
+            />
+        </>
+    );
+
+    return (
+        <>
+            <DetailFrame
+                title={t("auth.devices.title")}
+                onRefresh={devices.refetch}
+                tray={tray}
+                list={{
+                    data: rows,
+                    renderItem: renderDevice,
+                    ItemSeparatorComponent: RowGap,
+                    ListEmptyComponent: <QueryPlaceholder query={devices} />,
+                }}
+            >
+                <AppText color="muted">{t("auth.devices.about")}</AppText>
+                <SavedDataNotice query={devices} />
+            </DetailFrame>
+            {target ? (
+                <ConfirmDialog
+                    visible
+                    danger
+                    title={target === "all" ? t("auth.devices.signOutAll") : signOutLabel(target)}
+                    message={t(`auth.devices.${warningFor(target)}`)}
+                    confirmLabel={t("auth.devices.signOut")}
+                    loading={signOut.isPending}
+                    onConfirm={() => signOut.mutate(target, { onSuccess: handleClose })}
+                    onCancel={handleClose}
+                >
+                    {signOut.error ? (
+                        <Notice tone="danger" message={errorText(t, signOut.error)} />
+                    ) : null}
+                </ConfirmDialog>
+            ) : null}
+        </>
+    );
+}
+
+function warningFor(target: DeviceSession | "all") {
+    if (target === "all") return "confirmAll";
+    return target.current ? "confirmThis" : "confirmOne";
 }

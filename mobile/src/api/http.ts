@@ -1,0 +1,46 @@
+import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
+
+import { config } from "../config";
+import { online } from "../device/network";
+import { ApiError, errorFromReply } from "./errors";
+
+export const TIMEOUT_MS = 20_000;
+
+export const http = axios.create({ baseURL: config.apiUrl, validateStatus: null });
+
+async function exchange(request: AxiosRequestConfig): Promise<AxiosResponse> {
+    const abort = new AbortController();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const restartTimer = () => {
+        clearTimeout(timer);
+        timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
+    };
+    restartTimer();
+    try {
+        return await http.request({
+            ...request,
+            signal: abort.signal,
+            // Three photos can take minutes on a weak signal, so an upload fails only if it stalls.
+            onUploadProgress: request.data instanceof FormData ? restartTimer : undefined,
+        });
+    } catch {
+        if (abort.signal.aborted) throw new ApiError("timeout");
+        throw new ApiError(online.get() ? "unreachable" : "offline");
+    } finally {
+        clearTimeout(timer);
+    }
+}
+
+/** One request, with no session. Anything but a success or a 304 rejects with an `ApiError`. */
+export async function send<Body>(request: AxiosRequestConfig): Promise<AxiosResponse<Body>> {
+    const reply = await exchange(request);
+    if (reply.status === 204 || reply.status === 304) return reply;
+    if (reply.status >= 300) throw errorFromReply(reply.status, reply.data);
+    // A Wi-Fi sign-in page, or a carrier's "recharge now" page, answers 200 to everything.
+    if (!request.responseType && typeof reply.data !== "object") throw new ApiError("unreachable");
+    return reply;
+}
+
+export async function postPublic<Body>(url: string, data: object): Promise<Body> {
+    return (await send<Body>({ method: "POST", url, data })).data;
+}

@@ -1,0 +1,91 @@
+import { SESSION_DAYS } from "@loan-account/core";
+import {
+    QueryClient,
+    replaceEqualDeep,
+    type InfiniteData,
+    type Query,
+    type QueryKey,
+} from "@tanstack/react-query";
+
+import { now } from "../device/clock";
+import type { Shelf } from "../device/saved";
+import type { ApiError } from "./errors";
+
+const FOLDER = "query/";
+const SAVED_PAGES = 3;
+const OLDEST_MS = SESSION_DAYS * 86_400_000;
+const RETRY_DELAY_MS = 500;
+
+declare module "@tanstack/react-query" {
+    interface Register {
+        queryMeta: { persist?: boolean; url?: string };
+    }
+}
+
+/** The last reply to each GET, so that asking again can be answered with a 304. */
+export type Replies = Map<string, { etag: string; body: unknown }>;
+
+interface SavedQuery {
+    queryKey: QueryKey;
+    data: unknown;
+    updatedAt: number;
+    reply?: { url: string; etag: string };
+}
+
+function isPaged(data: unknown): data is InfiniteData<unknown> {
+    return typeof data === "object" && data !== null && "pageParams" in data;
+}
+
+const firstBody = (data: unknown) => (isPaged(data) ? data.pages[0] : data);
+
+function toSaved({ queryKey, state, meta }: Query, replies: Replies): SavedQuery {
+    const data = isPaged(state.data)
+        ? {
+              pages: state.data.pages.slice(0, SAVED_PAGES),
+              pageParams: state.data.pageParams.slice(0, SAVED_PAGES),
+          }
+        : state.data;
+    const saved = { queryKey, data, updatedAt: state.dataUpdatedAt };
+    const reply = meta?.url && replies.get(meta.url);
+    // Data that the app has edited is no longer what the ETag stands for.
+    if (!reply || replaceEqualDeep(reply.body, firstBody(data)) !== reply.body) return saved;
+    return { ...saved, reply: { url: meta.url as string, etag: reply.etag } };
+}
+
+function restore(client: QueryClient, shelf: Shelf, replies: Replies) {
+    for (const name of shelf.names().filter((name) => name.startsWith(FOLDER))) {
+        const saved = shelf.get<SavedQuery>(name);
+        if (!saved?.queryKey || now() - saved.updatedAt > OLDEST_MS) {
+            void shelf.remove(name);
+            continue;
+        }
+        const { queryKey, data, updatedAt, reply } = saved;
+        client.setQueryData(queryKey, data, { updatedAt });
+        if (reply) replies.set(reply.url, { etag: reply.etag, body: firstBody(data) });
+    }
+}
+
+/** One quick second try for a dropped connection. After a time-out the customer decides. */
+function shouldRetry(failures: number, error: ApiError): boolean {
+    return failures < 1 && (error.code === "unreachable" || error.status >= 500);
+}
+
+/** One customer's server data: filled from their shelf, and saved back to it query by query. */
+export function openQueryCache(shelf: Shelf, replies: Replies): QueryClient {
+    const client = new QueryClient({
+        defaultOptions: {
+            queries: { gcTime: Infinity, retry: shouldRetry, retryDelay: RETRY_DELAY_MS },
+            // A write fails at once when offline. Queued, a payment could start an hour later.
+            mutations: { networkMode: "always", gcTime: Infinity },
+        },
+    });
+    restore(client, shelf, replies);
+    client.getQueryCache().subscribe((event) => {
+        const query: Query = event.query;
+        const name = FOLDER + query.queryHash;
+        if (event.type === "removed") void shelf.remove(name);
+        if (event.type !== "updated" || event.action.type !== "success") return;
+        if (query.meta?.persist !== false) void shelf.set(name, toSaved(query, replies));
+    });
+    return client;
+}

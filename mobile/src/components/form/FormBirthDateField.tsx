@@ -1,0 +1,24 @@
+import { birthDateRange, type Day } from "@loan-account/core";
+import { useTranslation } from "react-i18next";
+
+import { useToday } from "../../device/clock";
+import { DateField } from "../DateField";
+import { useFormField } from "./validation";
+
+interface FormBirthDateFieldProps {
+    name: string;
+}
+
+export function FormBirthDateField({ name }: FormBirthDateFieldProps) {
+    const { t } = useTranslation();
+    const { value, error, onChange } = useFormField<Day>(name);
+    return (
+        <DateField
+            label={t("auth.profile.dob")}
+            value={value}
+            error={error}
+            onChange={onChange}
+            {...birthDateRange(useToday())}
+        />
+    );
+}

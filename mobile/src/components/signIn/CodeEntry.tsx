@@ -1,0 +1,147 @@
+import { OTP_ATTEMPTS, OTP_LENGTH } from "@loan-account/core";
+import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, type TextInput } from "react-native";
+
+import { errorText } from "../../api/errors";
+import { useOnline } from "../../device/network";
+import type { Challenge } from "../../session/challenge";
+import { useCodeEntry } from "../../session/useCodeEntry";
+import { radius, space } from "../../theme";
+import { AppText } from "../AppText";
+import { Button } from "../Button";
+import { Card } from "../Card";
+import { FieldError } from "../Field";
+import { Notice } from "../Notice";
+import { TabFrame } from "../TabFrame";
+import { CodeBoxes } from "./CodeBoxes";
+import { SignInHelp } from "./SignInHelp";
+
+interface CodeEntryProps {
+    challenge: Challenge;
+    /** The number as it may be shown: whole, or masked on the lock screen. */
+    shownMobile: string;
+    /** The way out for someone who cannot get this number's SMS. */
+    leave: { label: string; onPress: () => void };
+}
+
+/** `0:07`, `29:59`, `3:00:00` */
+function asClock(seconds: number): string {
+    return new Date(Math.min(seconds, 86_399) * 1000)
+        .toISOString()
+        .slice(11, 19)
+        .replace(/^(00:)?0?/, "");
+}
+
+export function CodeEntry({ challenge: initial, shownMobile, leave }: CodeEntryProps) {
+    const { t } = useTranslation();
+    const online = useOnline();
+    const entry = useCodeEntry(initial);
+    const boxes = useRef<TextInput>(null);
+    const { challenge, error, code, step, expired, lockoutSeconds, resendSeconds } = entry;
+    const { attemptsLeft = OTP_ATTEMPTS, resendsLeft, lockedUntil } = challenge;
+
+    const isWrong = error?.code === "otpWrong";
+    const attempts = t("auth.code.attemptsLeft", { count: attemptsLeft });
+    const failure = error && !isWrong && error.code !== "otpExpired" ? error : undefined;
+    const handleResend = () => void entry.resend().then(() => boxes.current?.focus());
+
+    const lockout = (
+        <>
+            <Notice tone="danger" icon={LockKeyhole} message={t("problems.otpLocked")} />
+            <AppText role="timer" variant="strong" align="center">
+                {t("auth.code.tryAgainIn", { time: asClock(lockoutSeconds) })}
+            </AppText>
+        </>
+    );
+
+    const typing = (
+        <>
+            <CodeBoxes ref={boxes} code={code} onChange={entry.type} invalid={isWrong && !code} />
+            {isWrong ? <FieldError error={`${t("problems.otpWrong")} ${attempts}`} /> : null}
+            {!isWrong && attemptsLeft < OTP_ATTEMPTS ? (
+                <AppText variant="small">{attempts}</AppText>
+            ) : null}
+            {entry.resent ? <Notice tone="success" message={t("auth.code.resent")} /> : null}
+            <Button
+                label={t("auth.code.verify")}
+                loading={step === "checking"}
+                disabled={code.length < OTP_LENGTH || !online}
+                onPress={entry.verify}
+            />
+        </>
+    );
+
+    const resending = (
+        <View>
+            {resendsLeft !== 0 || expired ? (
+                <Button
+                    variant={expired ? "primary" : "text"}
+                    label={
+                        resendSeconds > 0
+                            ? t("auth.code.resendIn", { time: asClock(resendSeconds) })
+                            : t(expired ? "auth.code.sendNew" : "auth.code.resend")
+                    }
+                    loading={step === "sending"}
+                    disabled={resendSeconds > 0 || !online || step === "checking"}
+                    onPress={handleResend}
+                />
+            ) : null}
+            {resendsLeft !== undefined && !expired ? (
+                <AppText variant="small" align="center">
+                    {resendsLeft > 0
+                        ? t("auth.code.resendsLeft", { count: resendsLeft })
+                        : t("auth.code.noResends")}
+                </AppText>
+            ) : null}
+        </View>
+    );
+
+    const noCode = lockedUntil ? (
+        <Notice message={t("auth.code.lockoutOver")} />
+    ) : (
+        <Notice tone="warning" message={t("problems.otpExpired")} />
+    );
+    const offlineText = t(expired ? "auth.welcome.offline" : "auth.code.offline");
+
+    return (
+        <TabFrame
+            eyebrow={lockedUntil ? shownMobile : t("auth.code.eyebrow")}
+            title={t(lockoutSeconds > 0 ? "auth.code.lockedTitle" : "auth.code.title")}
+        >
+            <Card style={styles.card}>
+                {lockedUntil ? null : (
+                    <AppText>{t("auth.code.sentTo", { mobile: shownMobile })}</AppText>
+                )}
+                {lockoutSeconds > 0 ? (
+                    lockout
+                ) : (
+                    <>
+                        {online ? null : (
+                            <Notice tone="warning" icon={WifiOff} message={offlineText} />
+                        )}
+                        {online && failure ? (
+                            <Notice tone="danger" message={errorText(t, failure)} />
+                        ) : null}
+                        {expired && step !== "checking" ? noCode : typing}
+                        {resending}
+                    </>
+                )}
+            </Card>
+            <Button variant="secondary" compact {...leave} />
+            <View style={styles.advice}>
+                <AppText variant="small" align="center">
+                    {t("auth.code.neverShare")}
+                </AppText>
+            </View>
+            <SignInHelp />
+        </TabFrame>
+    );
+}
+
+const styles = StyleSheet.create({
+    advice: { flexGrow: 1 },
+    card: { padding: space.gutter, borderRadius: radius.hero },
+});

@@ -1,0 +1,43 @@
+import Phone from "lucide-react-native/icons/phone";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useLender } from "../../api/lender";
+import { AppText } from "../AppText";
+import { Button } from "../Button";
+import { Sheet } from "../Sheet";
+import { useLenderLink } from "./useLenderLink";
+
+/** For a customer who cannot get a code. */
+export function SignInHelp() {
+    const { t } = useTranslation();
+    const helpline = useLender().data?.helpline;
+    const openLink = useLenderLink();
+    const [open, setOpen] = useState(false);
+    const call = {
+        icon: Phone,
+        label: t("auth.help.call", { phone: helpline }),
+        onPress: () => openLink((lender) => `tel:${lender.helpline.replace(/[^\d+]/g, "")}`),
+    };
+
+    return (
+        <View>
+            <Button
+                variant="text"
+                label={t("auth.help.changedNumber")}
+                onPress={() => setOpen(true)}
+            />
+            {helpline ? <Button variant="text" {...call} /> : null}
+            <Sheet
+                visible={open}
+                title={t("auth.help.changedNumber")}
+                onClose={() => setOpen(false)}
+                footer={helpline ? <Button {...call} /> : null}
+            >
+                <AppText>{t("auth.help.stillHaveIt")}</AppText>
+                <AppText>{t("auth.help.lostIt")}</AppText>
+            </Sheet>
+        </View>
+    );
+}

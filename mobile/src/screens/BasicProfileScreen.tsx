@@ -1,0 +1,129 @@
+import { birthDateProblem, formatMobile } from "@loan-account/core";
+import { basicProfileSchema } from "@loan-account/core/schemas";
+import { FormikProvider, useFormik } from "formik";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { ApiError, errorText } from "../api";
+import { useCustomer, useUpdateProfile } from "../api/customer";
+import { AppText } from "../components/AppText";
+import { Button } from "../components/Button";
+import { Card } from "../components/Card";
+import { FormBirthDateField } from "../components/form/FormBirthDateField";
+import { FormTextField } from "../components/form/FormFields";
+import { FormStateSelect } from "../components/form/FormStateSelect";
+import { showFieldProblems, validateWith } from "../components/form/validation";
+import { Notice } from "../components/Notice";
+import { OfflineNotice } from "../components/OfflineNotice";
+import { TabFrame } from "../components/TabFrame";
+import { today, useCanWrite, useDraft, useSession } from "../session";
+import { dispatch } from "../session/state";
+import { radius, space } from "../theme";
+
+const EMPTY = { fullName: "", dob: "", email: "", pinCode: "", state: "" };
+type Values = typeof EMPTY;
+
+function validate(values: Values) {
+    const problems = validateWith(basicProfileSchema)(values);
+    const dob = problems.dob ?? birthDateProblem(values.dob, today());
+    return dob ? { ...problems, dob } : problems;
+}
+
+export default function BasicProfileScreen() {
+    const { t } = useTranslation();
+    const { mobile, signOut } = useSession();
+    const canWrite = useCanWrite();
+    const draft = useDraft<Values>("basicProfile");
+    const update = useUpdateProfile();
+    const hasProfile = Boolean(useCustomer().data?.fullName);
+    const [failure, setFailure] = useState<unknown>();
+
+    const form = useFormik({
+        initialValues: draft.saved ?? EMPTY,
+        validate,
+        async onSubmit(values, helpers) {
+            setFailure(undefined);
+            try {
+                await update.mutateAsync(basicProfileSchema.parse(values));
+            } catch (error) {
+                const fields = error instanceof ApiError ? error.fields : undefined;
+                if (!showFieldProblems(helpers, values, fields)) setFailure(error);
+            }
+        },
+    });
+
+    useEffect(() => draft.save(form.values), [draft, form.values]);
+    // The profile may also come from the lender, or from another phone, while this one waits.
+    useEffect(() => {
+        if (!hasProfile) return;
+        draft.clear();
+        dispatch({ type: "profileSaved" });
+    }, [draft, hasProfile]);
+
+    const tray = (
+        <>
+            <OfflineNotice />
+            {canWrite && failure ? <Notice tone="danger" message={errorText(t, failure)} /> : null}
+            {form.submitCount > 0 && !form.isValid ? (
+                <AppText variant="small" color="danger" align="center">
+                    {t("problems.invalidInput")}
+                </AppText>
+            ) : null}
+            <Button
+                label={t("auth.profile.save")}
+                loading={form.isSubmitting}
+                disabled={!canWrite}
+                onPress={form.handleSubmit}
+            />
+        </>
+    );
+
+    return (
+        <FormikProvider value={form}>
+            <TabFrame
+                eyebrow={t("auth.profile.eyebrow")}
+                title={t("auth.profile.title")}
+                tray={tray}
+            >
+                <Card style={styles.card}>
+                    <FormTextField
+                        name="fullName"
+                        label={t("auth.profile.fullName")}
+                        hint={t("auth.profile.nameHint")}
+                        autoComplete="name"
+                        autoCapitalize="words"
+                        autoCorrect={false}
+                    />
+                    <FormBirthDateField name="dob" />
+                    <FormTextField
+                        name="email"
+                        optional
+                        label={t("auth.profile.email")}
+                        inputMode="email"
+                        autoComplete="email"
+                        autoCapitalize="none"
+                        autoCorrect={false}
+                    />
+                    <FormTextField
+                        name="pinCode"
+                        label={t("auth.profile.pinCode")}
+                        inputMode="numeric"
+                        autoComplete="postal-code"
+                    />
+                    <FormStateSelect name="state" />
+                </Card>
+                <View>
+                    <AppText variant="small" align="center">
+                        {t("auth.profile.signedInAs", { mobile: formatMobile(mobile) })}
+                    </AppText>
+                    <Button variant="text" label={t("auth.lock.notYou")} onPress={signOut} />
+                </View>
+            </TabFrame>
+        </FormikProvider>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: space.lg, padding: space.gutter, borderRadius: radius.hero },
+});

@@ -1,0 +1,144 @@
+import { parseMobile } from "@loan-account/core";
+import { mobileField, problem } from "@loan-account/core/schemas";
+import { FormikProvider, useFormik } from "formik";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { z } from "zod";
+
+import { fetchLender, useLender } from "../api/lender";
+import { Button } from "../components/Button";
+import { Card } from "../components/Card";
+import { FormCheckbox } from "../components/form/FormFields";
+import { useFormField, validateWith } from "../components/form/validation";
+import { LanguagePicker } from "../components/LanguagePicker";
+import { Notice } from "../components/Notice";
+import { SendFailure } from "../components/signIn/SendFailure";
+import { SignInHelp } from "../components/signIn/SignInHelp";
+import { useLenderLink } from "../components/signIn/useLenderLink";
+import { TabFrame } from "../components/TabFrame";
+import { TextField } from "../components/TextField";
+import { useOnline } from "../device/network";
+import type { SignedOutProps } from "../navigation/SignedOutNavigator";
+import { sendCode } from "../session/challenge";
+import { session } from "../session/state";
+import { radius, space } from "../theme";
+
+const welcomeSchema = z.object({
+    mobile: mobileField,
+    consent: z.literal(true, problem("termsRequired")),
+});
+
+export default function WelcomeScreen({ navigation, route }: SignedOutProps<"Welcome">) {
+    const { t } = useTranslation();
+    const online = useOnline();
+    const { data: lender } = useLender();
+    const openLink = useLenderLink();
+    const [failure, setFailure] = useState<unknown>();
+    const state = session.get();
+
+    const form = useFormik({
+        initialValues: { mobile: route.params?.mobile ?? "", consent: false },
+        validate: validateWith(welcomeSchema),
+        async onSubmit(values) {
+            setFailure(undefined);
+            try {
+                const { mobile } = welcomeSchema.parse(values);
+                const { consentVersion } = lender ?? (await fetchLender());
+                const { challenge, error } = await sendCode({ mobile, consentVersion });
+                if (challenge) navigation.navigate("OtpEntry", { challenge });
+                setFailure(error);
+            } catch (error) {
+                setFailure(error);
+            }
+        },
+    });
+    const handleSend = () => {
+        if (online && !form.isSubmitting) form.handleSubmit();
+    };
+
+    return (
+        <TabFrame
+            eyebrow={lender?.name ?? t("auth.welcome.eyebrow")}
+            title={t("auth.welcome.title")}
+        >
+            <LanguagePicker />
+            {state.status === "signedOut" && state.endedByServer ? (
+                <Notice message={t("auth.welcome.sessionEnded")} />
+            ) : null}
+            <FormikProvider value={form}>
+                <Card style={styles.card}>
+                    <MobileField onSubmit={handleSend} />
+                    <View>
+                        <FormCheckbox name="consent" label={t("auth.welcome.consent")} />
+                        <View style={styles.links}>
+                            <Button
+                                variant="text"
+                                label={t("auth.welcome.terms")}
+                                onPress={() => openLink(({ termsUrl }) => termsUrl)}
+                                style={styles.link}
+                            />
+                            <Button
+                                variant="text"
+                                label={t("auth.welcome.privacy")}
+                                onPress={() => openLink(({ privacyUrl }) => privacyUrl)}
+                                style={styles.link}
+                            />
+                        </View>
+                    </View>
+                    {online ? null : (
+                        <Notice tone="warning" icon={WifiOff} message={t("auth.welcome.offline")} />
+                    )}
+                    {online && failure ? <SendFailure error={failure} /> : null}
+                    <Button
+                        label={t("auth.welcome.send")}
+                        loading={form.isSubmitting}
+                        disabled={!online}
+                        onPress={handleSend}
+                    />
+                </Card>
+            </FormikProvider>
+            <View style={styles.foot}>
+                <SignInHelp />
+            </View>
+        </TabFrame>
+    );
+}
+
+interface MobileFieldProps {
+    onSubmit: () => void;
+}
+
+function MobileField({ onSubmit }: MobileFieldProps) {
+    const { t } = useTranslation();
+    const field = useFormField<string>("mobile");
+    // Only a paste is tidied: 9198765432 is a whole number, and also 919876543210 half typed.
+    const handleChange = (text: string) => {
+        const isPaste = Math.abs(text.length - field.value.length) > 1;
+        field.onChange((isPaste && parseMobile(text)) || text);
+    };
+    return (
+        <TextField
+            label={t("auth.welcome.mobile")}
+            hint={t("auth.welcome.mobileHint")}
+            prefix="+91"
+            inputMode="tel"
+            autoComplete="tel"
+            enterKeyHint="send"
+            value={field.value}
+            error={field.error}
+            onChangeText={handleChange}
+            onBlur={field.onBlur}
+            onSubmitEditing={onSubmit}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: space.sm, padding: space.gutter, borderRadius: radius.hero },
+    // The links line up with the checkbox's words.
+    links: { flexDirection: "row", flexWrap: "wrap", marginLeft: 28, marginTop: -space.xs },
+    link: { maxWidth: "100%", paddingHorizontal: space.sm },
+    foot: { flexGrow: 1, justifyContent: "flex-end" },
+});

@@ -1,0 +1,126 @@
+import { OTP_VALID_SECONDS } from "@loan-account/core";
+
+import { requestOtp, verifyOtp } from "../api/auth";
+import { ApiError } from "../api/errors";
+import { now } from "../device/clock";
+import { deviceName } from "../device/identity";
+import { deviceShelf, type Shelf } from "../device/saved";
+import { currentLanguage } from "../i18n";
+import { beginSession } from "./signIn";
+import { endOnServer } from "./signOut";
+import { currentSession } from "./state";
+
+const NAME = "challenge";
+
+/** A code that has been asked for. The server's figures are kept as moments, so they run on. */
+export interface Challenge {
+    mobile: string;
+    consentVersion?: string;
+    notedAt: number;
+    expiresAt: number;
+    resendAt: number;
+    lockedUntil?: number;
+    /** Unknown when the reply that held them was lost. */
+    resendsLeft?: number;
+    attemptsLeft?: number;
+}
+
+export type Recipient = Pick<Challenge, "mobile" | "consentVersion">;
+
+/** An unlock's challenge is the customer's own, and goes when they do. */
+const shelfInUse = (): Shelf => currentSession()?.account.shelf ?? deviceShelf;
+const lockedSessionToken = () => currentSession()?.credentials.refreshToken;
+const after = (seconds = 0) => now() + seconds * 1000;
+
+function keep(challenge: Omit<Challenge, "notedAt">, shelf: Shelf): Challenge {
+    const kept = { ...challenge, notedAt: now() };
+    void shelf.set(NAME, kept);
+    return kept;
+}
+
+/** The code or the lockout that the customer was last waiting on, if it is still running. */
+export function savedChallenge(): Challenge | undefined {
+    const saved = shelfInUse().get<Challenge>(NAME);
+    if (!saved) return undefined;
+    const endsAt = saved.lockedUntil ?? saved.expiresAt;
+    // With the clock set back its countdowns would be wrong, and the server still has the truth.
+    if (saved.notedAt <= now() && now() < endsAt) return saved;
+    dropChallenge();
+    return undefined;
+}
+
+export function dropChallenge(): void {
+    void shelfInUse().remove(NAME);
+}
+
+const lockedOut = (recipient: Recipient, error: ApiError) => ({
+    mobile: recipient.mobile,
+    consentVersion: recipient.consentVersion,
+    expiresAt: 0,
+    resendAt: 0,
+    lockedUntil: after(error.retryAfterSeconds),
+});
+
+export interface Outcome {
+    /** Missing when there is nothing to enter a code for. */
+    challenge?: Challenge;
+    sent?: true;
+    error?: ApiError;
+}
+
+export async function sendCode(recipient: Recipient, earlier?: Challenge): Promise<Outcome> {
+    const shelf = shelfInUse();
+    const { mobile, consentVersion } = recipient;
+    try {
+        const language = currentLanguage();
+        const sent = await requestOtp({ mobile, language, refreshToken: lockedSessionToken() });
+        const { resendsLeft, attemptsLeft } = sent;
+        const times = {
+            expiresAt: after(sent.expiresInSeconds),
+            resendAt: after(sent.resendAfterSeconds),
+        };
+        const figures = { mobile, consentVersion, resendsLeft, attemptsLeft, ...times };
+        return { challenge: keep(figures, shelf), sent: true };
+    } catch (error) {
+        if (!(error instanceof ApiError)) throw error;
+        if (error.code === "otpLocked")
+            return { challenge: keep(lockedOut(recipient, error), shelf) };
+        const resendAt = after(error.retryAfterSeconds);
+        if (error.code !== "resendTooSoon" && error.code !== "resendLimit") {
+            return { challenge: earlier && keep({ ...earlier, resendAt }, shelf), error };
+        }
+        // A code went out a moment ago, perhaps on a call whose reply was lost, and may still work.
+        const live = earlier ?? { mobile, consentVersion, expiresAt: after(OTP_VALID_SECONDS) };
+        const resendsLeft = error.code === "resendLimit" ? 0 : earlier?.resendsLeft;
+        return { challenge: keep({ ...live, resendAt, resendsLeft }, shelf) };
+    }
+}
+
+/** A right code begins the session, and gives an empty outcome. */
+export async function checkCode(challenge: Challenge, code: string): Promise<Outcome> {
+    const shelf = shelfInUse();
+    const account = currentSession()?.account;
+    try {
+        const signedIn = await verifyOtp({
+            mobile: challenge.mobile,
+            code,
+            consentVersion: challenge.consentVersion,
+            deviceName: deviceName(),
+            refreshToken: lockedSessionToken(),
+        });
+        void shelf.remove(NAME);
+        // "Not you?" was tapped while the code was being checked.
+        if (currentSession()?.account !== account) await endOnServer(signedIn.refreshToken);
+        else await beginSession(signedIn);
+        return {};
+    } catch (error) {
+        if (!(error instanceof ApiError)) throw error;
+        if (error.code === "otpLocked")
+            return { challenge: keep(lockedOut(challenge, error), shelf) };
+        if (error.code === "otpExpired") {
+            return { challenge: keep({ ...challenge, expiresAt: now() }, shelf), error };
+        }
+        const attemptsLeft = error.attemptsLeft ?? challenge.attemptsLeft;
+        return { challenge: keep({ ...challenge, attemptsLeft }, shelf), error };
+    }
+}

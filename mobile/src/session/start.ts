@@ -1,0 +1,76 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+
+import { checkNetwork, online, watchNetwork } from "../device/network";
+import { loadSaved, shelf } from "../device/saved";
+import { openAccount, wipeCustomerData } from "./account";
+import { wasAwayTooLong, watchPresence } from "./lock";
+import { readSecret, writeSecret } from "./secrets";
+import { loadUntoldLogouts, tellServerOfLogouts } from "./signOut";
+import { currentSession, dispatch, isLocked, session, type Credentials } from "./state";
+
+// The session decides when queries run, not the browser's own events.
+focusManager.setEventListener(() => undefined);
+onlineManager.setEventListener(() => undefined);
+
+/** To React Query a locked app is an offline one: nothing runs, and all resumes on unlocking. */
+function steerQueries() {
+    onlineManager.setOnline(online.get() && !isLocked(session.get()));
+    focusManager.setFocused(!currentSession()?.covered);
+}
+
+function handleNetworkChange() {
+    if (online.get()) {
+        if (currentSession()?.readOnly) dispatch({ type: "locked" });
+        void tellServerOfLogouts();
+    }
+    steerQueries();
+}
+
+function keepCredentialsSaved(onDisk: Credentials | undefined): () => void {
+    return session.subscribe(() => {
+        const credentials = currentSession()?.credentials;
+        if (credentials !== onDisk) void writeSecret("credentials", credentials);
+        onDisk = credentials;
+    });
+}
+
+/** Brings back the last session from storage, with no network, and keeps it in step from then on. */
+export function startSession(): () => void {
+    const stops: (() => void)[] = [];
+    let stopped = false;
+
+    async function start() {
+        const [saved] = await Promise.all([
+            readSecret("credentials"),
+            loadSaved(),
+            loadUntoldLogouts(),
+            checkNetwork(),
+        ]);
+        const account = saved && openAccount(saved.customerId);
+        const locked = account && (await wasAwayTooLong(account));
+        if (stopped) return;
+
+        stops.push(
+            keepCredentialsSaved(saved),
+            session.subscribe(steerQueries),
+            online.subscribe(handleNetworkChange),
+            watchNetwork(),
+        );
+        if (account) {
+            const credentials = locked ? { ...saved, accessToken: null } : saved;
+            dispatch({ type: "signedIn", account, credentials });
+        } else {
+            if (shelf("customer/").names().length > 0) void wipeCustomerData();
+            dispatch({ type: "signedOut", endedByServer: false });
+        }
+        stops.push(watchPresence());
+        handleNetworkChange();
+    }
+
+    void start();
+    return () => {
+        stopped = true;
+        stops.forEach((stop) => stop());
+        dispatch({ type: "stopped" });
+    };
+}

@@ -1,0 +1,7 @@
+import { wipeSharedFiles } from "../device/shareFile";
+
+/**
+ * What must go at logout besides the customer's shelf (cache, drafts, screen). It is a list because
+ * a module that registered itself would be missed when it had not been loaded since launch.
+ */
+export const WIPES: (() => unknown)[] = [wipeSharedFiles];

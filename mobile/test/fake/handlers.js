@@ -1,0 +1,5 @@
+import * as auth from "./auth";
+import * as customer from "./customer";
+
+/** Each feature exports `routes`, and `seed()` if it adds to the fake's `db`. */
+export const FEATURES = [auth, customer];
