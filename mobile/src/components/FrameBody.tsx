@@ -10,6 +10,7 @@ import {
     type FlatListProps,
 } from "react-native";
 
+import { useOnline } from "../device/network";
 import { layout, shadows } from "../styles";
 import { radius, space, useStyles, useTheme, type Theme } from "../theme";
 
@@ -31,6 +32,7 @@ export const IS_WEB = Platform.OS === "web";
 
 export function useRefresh(onRefresh: (() => unknown) | undefined) {
     const [refreshing, setRefreshing] = useState(false);
+    const online = useOnline();
     if (!onRefresh) return undefined;
     const start = async () => {
         setRefreshing(true);
@@ -40,7 +42,8 @@ export function useRefresh(onRefresh: (() => unknown) | undefined) {
             setRefreshing(false);
         }
     };
-    return { refreshing, start };
+    // Offline a refetch waits for the network, and the spinner must not wait with it.
+    return { refreshing: refreshing && online, start };
 }
 
 interface FrameBodyProps<Item> extends Omit<FrameProps<Item>, "onRefresh" | "testID"> {
