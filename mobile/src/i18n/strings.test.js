@@ -7,8 +7,6 @@ import { en } from "./en";
 import { hi } from "./hi";
 import { ta } from "./ta";
 
-jest.mock("expo-localization", () => ({ getLocales: jest.fn() }));
-
 const flatten = (strings, prefix = "") =>
     Object.entries(strings).flatMap(([key, value]) =>
         typeof value === "string" ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),

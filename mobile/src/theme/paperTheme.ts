@@ -1,13 +1,14 @@
-import { MD3DarkTheme, MD3LightTheme } from "react-native-paper";
+// Paper's Babel plugin does not know MD3LightTheme or MD3DarkTheme: either bundles the whole library.
+import { DefaultTheme } from "react-native-paper";
 
 import type { Theme } from "./theme";
 
 export function toPaperTheme({ dark, colors, tones }: Theme) {
-    const base = dark ? MD3DarkTheme : MD3LightTheme;
     return {
-        ...base,
+        ...DefaultTheme,
+        dark,
         colors: {
-            ...base.colors,
+            ...DefaultTheme.colors,
             primary: colors.primary,
             onPrimary: colors.onPrimary,
             primaryContainer: tones.primary.tint,
@@ -20,6 +21,8 @@ export function toPaperTheme({ dark, colors, tones }: Theme) {
             onSurface: colors.text,
             surfaceVariant: colors.inset,
             onSurfaceVariant: colors.muted,
+            surfaceDisabled: colors.border,
+            onSurfaceDisabled: colors.placeholder,
             inverseSurface: colors.text,
             inverseOnSurface: colors.page,
             outline: colors.outline,

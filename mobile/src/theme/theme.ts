@@ -19,7 +19,7 @@ const lightColors = {
     primary: "#4F46E5",
     onPrimary: "#FFFFFF",
     success: "#047857",
-    warning: "#B45309",
+    warning: "#A84C08",
     danger: "#B91C1C",
     scrim: "rgba(0, 0, 0, 0.45)",
 };
@@ -87,7 +87,7 @@ export const gradients = {
 
 export const onGradient = {
     text: "#FFFFFF",
-    muted: "#EEF1FF",
+    muted: "#F1F4FF",
     /** A pill or panel on a gradient. It darkens, so that white text keeps its contrast. */
     veil: "rgba(15, 23, 42, 0.28)",
     line: "rgba(255, 255, 255, 0.24)",
