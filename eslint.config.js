@@ -31,7 +31,13 @@ export default defineConfig(
         extends: [js.configs.recommended, typescript.configs.recommended],
         languageOptions: { globals: { ...globals.node, ...globals.browser } },
     },
-    { files: ["**/*.{ts,tsx}"], rules: { "@typescript-eslint/no-explicit-any": "error" } },
+    {
+        files: ["**/*.{ts,tsx}"],
+        rules: {
+            "@typescript-eslint/no-explicit-any": "error",
+            "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
+        },
+    },
     { files: ["core/**"], rules: forbid("@loan-account/*", "**/server/**", "**/mobile/**") },
     { files: ["server/**"], rules: forbid("@loan-account/mobile", "**/mobile/src/**") },
 );

@@ -3,8 +3,10 @@
 export type * from "./schemas";
 
 export * from "./catalogue";
+export * from "./csv";
 export * from "./days";
 export * from "./digits";
+export * from "./html";
 export * from "./mobile";
 export * from "./money";
 export * from "./paying";

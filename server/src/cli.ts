@@ -1,0 +1,26 @@
+import { Command } from "commander";
+import { codeOf } from "./db/errors";
+import { UserError } from "./userError";
+
+const program = new Command("loan-account").description("The backend of the loan self-service app");
+
+// Commands load their code when they run, so that none pays for another's start-up.
+program
+    .command("demo")
+    .description("run the API, the web app and the sandbox, with sample customers")
+    .action(async () => (await import("./demo/command")).runDemo(process.env));
+
+try {
+    await program.parseAsync();
+} catch (error) {
+    console.error(explain(error));
+    process.exitCode = 1;
+}
+
+function explain(error: unknown): unknown {
+    if (error instanceof UserError) return error.message;
+    if (error instanceof Error && codeOf(error) === "EADDRINUSE") {
+        return `${error.message}. Stop what is using it, or set PORT and SANDBOX_PORT.`;
+    }
+    return error;
+}

@@ -1,0 +1,18 @@
+import { customerSchema, profileUpdateSchema } from "@loan-account/core/schemas";
+import type { Api } from "../http/api";
+import type { Services } from "../services";
+import { readProfile, updateProfile } from "./profile";
+
+export function customerRoutes(api: Api, { db }: Services): void {
+    const response = { 200: customerSchema };
+
+    api.get("/me", { schema: { summary: "The signed-in customer", response } }, ({ viewer }) =>
+        readProfile(db, viewer),
+    );
+
+    api.put(
+        "/me",
+        { schema: { summary: "Save the profile", body: profileUpdateSchema, response } },
+        ({ viewer, body }) => updateProfile(db, viewer, body),
+    );
+}

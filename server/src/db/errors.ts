@@ -1,0 +1,11 @@
+/** Raised by enter_session. */
+export const NO_LIVE_SESSION = "LA401";
+
+/** The SQLSTATE of a database error from either engine, or a system error's code. */
+export function codeOf(error: unknown): string | undefined {
+    return error instanceof Error && "code" in error ? String(error.code) : undefined;
+}
+
+export function violates(error: unknown, constraint: string): boolean {
+    return error instanceof Error && "constraint" in error && error.constraint === constraint;
+}

@@ -1,0 +1,53 @@
+import { CompiledQuery, sql, type Transaction } from "kysely";
+import type { Credentials, Viewer } from "../http/access";
+import type { Database } from "./connection";
+import type { Tables } from "./tables";
+
+export type Work<T> = (trx: Transaction<Tables>) => Promise<T>;
+
+/** A transaction under row-level security, which sees only the viewer's records. */
+export function asCustomer<T>(db: Database, viewer: Viewer, work: Work<T>): Promise<T> {
+    return inTransaction(db, "app_customer", viewer.now, viewer.customerId, work);
+}
+
+/** A transaction with just the rights of the lender's back office. */
+export function asBackOffice<T>(db: Database, now: Date, work: Work<T>): Promise<T> {
+    return inTransaction(db, "backoffice", now, "", work);
+}
+
+/** A transaction with the server's own rights, for sign-in, callbacks and jobs. */
+export function asServer<T>(db: Database, now: Date, work: Work<T>): Promise<T> {
+    return inTransaction(db, "none", now, "", work);
+}
+
+/**
+ * One round trip to a function in the `api` schema, which checks the token and reads under
+ * row-level security. Gives the function's JSON.
+ */
+export async function readAs<T>(
+    db: Database,
+    { tokenHash, now }: Credentials,
+    name: string,
+    ...rest: unknown[]
+): Promise<T> {
+    const parameters = [tokenHash, now.toISOString(), ...rest];
+    const places = parameters.map((_, index) => `$${index + 1}`).join();
+    const query = CompiledQuery.raw(`select api.${name}(${places}) as reply`, parameters);
+    const { rows } = await db.executeQuery<{ reply: T }>(query);
+    return rows[0]!.reply;
+}
+
+function inTransaction<T>(
+    db: Database,
+    role: string,
+    now: Date,
+    customerId: string,
+    work: Work<T>,
+) {
+    return db.transaction().execute(async (trx) => {
+        await sql`select set_config('role', ${role}, true),
+            set_config('app.now', ${now.toISOString()}, true),
+            set_config('app.customer_id', ${customerId}, true)`.execute(trx);
+        return work(trx);
+    });
+}

@@ -1,0 +1,31 @@
+import type { FastifyBaseLogger } from "fastify";
+import type { Services } from "./services";
+
+/** Background work. Every instance runs every job, so a job claims its rows in the database. */
+export interface Job {
+    name: string;
+    everySeconds: number;
+    run(services: Services, log: FastifyBaseLogger): Promise<unknown>;
+}
+
+const JOBS: Job[] = [];
+
+/** Gives a function that stops the jobs and waits for any that is running. */
+export function startJobs(services: Services, log: FastifyBaseLogger): () => Promise<void> {
+    const running = new Map<Job, Promise<unknown>>();
+    const start = (job: Job) => {
+        if (running.has(job)) return;
+        const run = job
+            .run(services, log)
+            .catch((err: unknown) => log.error({ err, job: job.name }, "job failed"));
+        running.set(
+            job,
+            run.finally(() => running.delete(job)),
+        );
+    };
+    const timers = JOBS.map((job) => setInterval(start, job.everySeconds * 1000, job));
+    return async () => {
+        timers.forEach(clearInterval);
+        await Promise.all(running.values());
+    };
+}

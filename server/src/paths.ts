@@ -1,0 +1,6 @@
+import { fileURLToPath } from "node:url";
+
+const fromRoot = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
+
+export const MIGRATIONS_DIR = fromRoot("server/migrations");
+export const WEB_APP_DIR = fromRoot("mobile/dist");

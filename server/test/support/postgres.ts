@@ -1,0 +1,63 @@
+import { execFileSync, spawnSync } from "node:child_process";
+import { chmodSync, existsSync, mkdtempSync, rmSync } from "node:fs";
+import { createServer } from "node:net";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+/** The folder of PostgreSQL's programs, or null where no server is installed. */
+export function postgresBinDir() {
+    const binDir = spawnSync("pg_config", ["--bindir"], { encoding: "utf8" }).stdout?.trim();
+    return binDir && existsSync(join(binDir, "initdb")) ? binDir : null;
+}
+
+export function freePort(): Promise<number> {
+    return new Promise((resolve) => {
+        const server = createServer().listen(0, "127.0.0.1", () => {
+            const { port } = server.address();
+            server.close(() => resolve(port));
+        });
+    });
+}
+
+/** A throwaway cluster on loopback. `settings` are postgresql.conf values. */
+export async function startPostgres(settings = { fsync: "off", max_connections: 200 }) {
+    const folder = mkdtempSync(join(tmpdir(), "loan-account-pg-"));
+    chmodSync(folder, 0o777);
+    const data = join(folder, "data");
+    const port = await freePort();
+    const run = (program, ...args) => {
+        // PostgreSQL refuses to run as root.
+        const asOwner = process.getuid?.() === 0 ? ["runuser", "-u", "postgres", "--"] : [];
+        const [command, ...rest] = [
+            ...asOwner,
+            join(postgresBinDir(), program),
+            "-D",
+            data,
+            ...args,
+        ];
+        execFileSync(command, rest, { cwd: folder, stdio: "pipe" });
+    };
+    const options = Object.entries({
+        ...settings,
+        port,
+        listen_addresses: "127.0.0.1",
+        unix_socket_directories: folder,
+    })
+        .map(([name, value]) => `-c ${name}=${value}`)
+        .join(" ");
+    const start = () => run("pg_ctl", "-w", "-l", join(folder, "log"), "-o", options, "start");
+    const stop = (mode = "immediate") => run("pg_ctl", "-w", "-m", mode, "stop");
+
+    run("initdb", "-U", "postgres", "-A", "trust", "-E", "UTF8", "--no-locale", "--no-sync");
+    start();
+    return {
+        /** Ends in a slash: append a database's name. */
+        baseUrl: `postgres://postgres@127.0.0.1:${port}/`,
+        start,
+        stop,
+        remove() {
+            if (existsSync(join(data, "postmaster.pid"))) stop();
+            rmSync(folder, { recursive: true });
+        },
+    };
+}

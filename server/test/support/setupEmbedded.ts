@@ -1,0 +1,5 @@
+import { embeddedTemplate } from "./databases";
+
+export async function setup() {
+    await embeddedTemplate();
+}

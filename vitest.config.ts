@@ -1,0 +1,28 @@
+import { defineConfig } from "vitest/config";
+
+const patience = { testTimeout: 120_000, hookTimeout: 120_000 };
+
+export default defineConfig({
+    test: {
+        projects: [
+            { test: { name: "core", include: ["core/test/**/*.test.ts"], ...patience } },
+            {
+                test: {
+                    name: "api",
+                    include: ["server/test/**/*.test.ts"],
+                    exclude: ["**/*.pg.test.ts"],
+                    globalSetup: "server/test/support/setupEmbedded.ts",
+                    ...patience,
+                },
+            },
+            {
+                test: {
+                    name: "postgres",
+                    include: ["server/test/**/*.pg.test.ts"],
+                    globalSetup: "server/test/support/setupPostgres.ts",
+                    ...patience,
+                },
+            },
+        ],
+    },
+});
