@@ -86,3 +86,18 @@ begin
     end if;
     return new;
 end $$;
+
+-- Which record each create call made, so that a retry finds it and makes no twin.
+create table idempotency_keys (
+    customer_id uuid not null references customers on delete cascade,
+    key text not null,
+    fingerprint text not null,
+    record_id uuid,
+    created_at timestamptz not null default app_now(),
+    primary key (customer_id, key)
+);
+create index on idempotency_keys (created_at);
+alter table idempotency_keys enable row level security;
+create policy own on idempotency_keys to app_customer
+    using (customer_id = (select current_customer()));
+grant select, insert, update (record_id) on idempotency_keys to app_customer;

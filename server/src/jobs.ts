@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from "fastify";
+import { pruneIdempotencyKeys } from "./http/idempotency";
 import type { Services } from "./services";
 
 /** Background work. Every instance runs every job, so a job claims its rows in the database. */
@@ -8,7 +9,7 @@ export interface Job {
     run(services: Services, log: FastifyBaseLogger): Promise<unknown>;
 }
 
-const JOBS: Job[] = [];
+const JOBS: Job[] = [pruneIdempotencyKeys];
 
 /** Gives a function that stops the jobs and waits for any that is running. */
 export function startJobs(services: Services, log: FastifyBaseLogger): () => Promise<void> {

@@ -16,4 +16,11 @@ export interface CustomerTables {
         editedFields: Generated<string[]>;
         createdAt: DefaultTimestamp;
     };
+    idempotencyKeys: {
+        customerId: string;
+        key: string;
+        fingerprint: string;
+        recordId: string | null;
+        createdAt: DefaultTimestamp;
+    };
 }
