@@ -42,7 +42,7 @@ export function Figure({ children, size = 32, ...textProps }: FigureProps) {
                 bold
                 numberOfLines={1}
                 allowFontScaling={false}
-                style={{ fontSize, lineHeight: Math.ceil(wanted * 1.25) }}
+                style={{ fontSize, lineHeight: Math.ceil(fontSize * 1.25) }}
                 {...textProps}
             >
                 {children}
