@@ -131,6 +131,13 @@ describe("creating", () => {
         expect(new Set(keysSent()).size).toBe(3);
     });
 
+    test("a key that the server refuses is not sent again", async () => {
+        fake.fail("POST /things", { status: 422, code: "idempotencyKeyReused" });
+        await failure(api.create("/things", {}));
+        await failure(api.create("/things", {}));
+        expect(new Set(keysSent()).size).toBe(2);
+    });
+
     test("a double tap makes one record", async () => {
         await Promise.all([api.create("/things", {}), api.create("/things", {})]);
         expect(new Set(keysSent()).size).toBe(1);

@@ -116,6 +116,12 @@ async function create<Body>(path: string, fields: object, files?: FormFile[]): P
             "Idempotency-Key": key,
             ...(files && { "Content-Type": "multipart/form-data" }),
         },
+    }).catch((error: unknown) => {
+        // The server holds this key for other content, such as a file that has since changed.
+        if (error instanceof ApiError && error.code === "idempotencyKeyReused") {
+            void account.shelf.remove(name);
+        }
+        throw error;
     });
     void account.shelf.remove(name);
     return reply.data;

@@ -13,15 +13,16 @@ let texts = new Map<string, string>();
 
 function ignore() {}
 
-export async function loadSaved(): Promise<void> {
-    const rows = await disk.readAll(ROOT).catch(() => []);
+export async function loadSaved(): Promise<{ freshInstall: boolean }> {
+    const rows = await disk.readAll(ROOT).catch(ignore);
     texts = new Map();
     const outdated: string[] = [];
-    for (const [key, text] of rows) {
+    for (const [key, text] of rows ?? []) {
         if (key.startsWith(PREFIX) && text !== null) texts.set(key.slice(PREFIX.length), text);
         else outdated.push(key);
     }
     if (outdated.length > 0) await disk.remove(outdated).catch(ignore);
+    return { freshInstall: rows?.length === 0 };
 }
 
 async function removeKeys(keys: string[]): Promise<void> {

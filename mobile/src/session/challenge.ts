@@ -89,10 +89,17 @@ export async function sendCode(recipient: Recipient, earlier?: Challenge): Promi
         if (error.code !== "resendTooSoon" && error.code !== "resendLimit") {
             return { challenge: earlier && keep({ ...earlier, resendAt }, shelf), error };
         }
-        // A code went out a moment ago, perhaps on a call whose reply was lost, and may still work.
-        const live = earlier ?? { mobile, consentVersion, expiresAt: after(OTP_VALID_SECONDS) };
-        const resendsLeft = error.code === "resendLimit" ? 0 : earlier?.resendsLeft;
-        return { challenge: keep({ ...live, resendAt, resendsLeft }, shelf) };
+        // A code has gone out, perhaps on a call whose reply was lost, and may still work.
+        const atLimit = error.code === "resendLimit";
+        const figures = {
+            mobile,
+            consentVersion,
+            resendAt,
+            expiresAt: atLimit && earlier ? earlier.expiresAt : after(OTP_VALID_SECONDS),
+            resendsLeft: atLimit ? 0 : undefined,
+            attemptsLeft: earlier?.attemptsLeft,
+        };
+        return { challenge: keep(figures, shelf) };
     }
 }
 

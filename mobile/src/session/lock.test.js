@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { addCustomer, CUSTOMER, fake, phone, relaunch, renderScreen } from "../../test/app";
@@ -80,6 +81,12 @@ describe("setting the clock back does not skip the lock", () => {
         await lockScreen();
     });
 
+    test("and data saved in what is now the future is still refreshed", async () => {
+        await relaunch(() => phone.setClockBack(3600));
+        await unlock();
+        await waitFor(() => expect(fake.sent("GET /auth/sessions")).toHaveLength(2));
+    });
+
     test("to just after it was left, offline", async () => {
         await relaunch(async () => {
             await phone.goOffline();
@@ -138,6 +145,13 @@ test("Not you? wipes the first customer, and the next sees nothing of theirs", a
     expect(screen.queryByText(/Asha/, { includeHiddenElements: true })).toBeNull();
     expect(await phone.storedText()).not.toMatch(/asha|9876543210|Devices/i);
     expect(fake.db.sessions.map(({ customerId }) => customerId)).toEqual(["b"]);
+});
+
+test("a new install ends a session that the keychain kept, and starts at Welcome", async () => {
+    await relaunch(() => AsyncStorage.clear());
+    await screen.findByLabelText("Mobile number");
+    await waitFor(() => expect(hardware.keychain.size).toBe(0));
+    expect(fake.db.sessions).toEqual([]);
 });
 
 test("a session ended elsewhere returns to Welcome and says why", async () => {

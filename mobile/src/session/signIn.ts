@@ -15,6 +15,8 @@ export async function beginSession(reply: SignedIn): Promise<void> {
         await (account ? signOut() : wipeCustomerData());
         account = openAccount(customer.id);
     }
+    // After a clock is set back, saved data looks newer than now and would never be refreshed.
+    void account.queries.invalidateQueries({ refetchType: "none" });
     account.queries.setQueryData(customerQuery.queryKey, customer);
     await startPresence(account);
     dispatch({

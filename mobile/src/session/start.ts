@@ -5,7 +5,7 @@ import { loadSaved, shelf } from "../device/saved";
 import { openAccount, wipeCustomerData } from "./account";
 import { wasAwayTooLong, watchPresence } from "./lock";
 import { readSecret, writeSecret } from "./secrets";
-import { loadUntoldLogouts, tellServerOfLogouts } from "./signOut";
+import { endOnServer, loadUntoldLogouts, tellServerOfLogouts } from "./signOut";
 import { currentSession, dispatch, isLocked, session, type Credentials } from "./state";
 
 // The session decides when queries run, not the browser's own events.
@@ -40,13 +40,15 @@ export function startSession(): () => void {
     let stopped = false;
 
     async function start() {
-        const [saved] = await Promise.all([
+        const [saved, { freshInstall }] = await Promise.all([
             readSecret("credentials"),
             loadSaved(),
             loadUntoldLogouts(),
             checkNetwork(),
         ]);
-        const account = saved && openAccount(saved.customerId);
+        // An iPhone's keychain outlives the app, so a new install can find the last one's session.
+        if (saved && freshInstall) await endOnServer(saved.refreshToken);
+        const account = saved && !freshInstall && openAccount(saved.customerId);
         const locked = account && (await wasAwayTooLong(account));
         if (stopped) return;
 
