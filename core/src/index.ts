@@ -12,6 +12,7 @@ export * from "./money";
 export * from "./paying";
 export * from "./people";
 export * from "./problems";
+export * from "./requests";
 export * from "./schedule";
 export * from "./signIn";
 export * from "./standing";

@@ -5,3 +5,4 @@ export * from "./fields";
 export * from "./ledger";
 export * from "./lender";
 export * from "./loans";
+export * from "./requests";

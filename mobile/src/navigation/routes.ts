@@ -1,4 +1,4 @@
-import type { Product } from "@loan-account/core";
+import type { Product, RequestCategory } from "@loan-account/core";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import {
     createNavigationContainerRef,
@@ -24,7 +24,7 @@ export type StackParams = {
     /** `amount` is in paise. */
     PayEmi: { loanId: string; amount?: number };
     PaymentResult: { paymentId: string };
-    NewRequest: { loanId?: string; category?: string; description?: string } | undefined;
+    NewRequest: { loanId?: string; category?: RequestCategory; description?: string } | undefined;
     RequestDetail: { requestId: string };
     ApplicationForm: { product: Product };
     ApplicationDetail: { applicationId: string };
