@@ -1,5 +1,6 @@
 import * as auth from "./auth";
 import * as customer from "./customer";
+import * as loans from "./loans";
 
 /** Each feature exports `routes`, and `seed()` if it adds to the fake's `db`. */
-export const FEATURES = [auth, customer];
+export const FEATURES = [auth, customer, loans];
