@@ -21,3 +21,13 @@ export function paymentAmountProblem(amount: Paise, loan: Payable) {
     if (amount < MINIMUM_PAYMENT) return "paymentTooSmall";
     return amount > loan.outstanding ? "paymentAboveOutstanding" : null;
 }
+
+/** How long an order can be paid, and so when an undecided payment is first rechecked. */
+export const ORDER_LIFE_MINUTES = 30;
+
+/** The link that a checkout page ends on, which closes the phone's browser. */
+export const CHECKOUT_RETURN_URL = "loanaccount://payment-return";
+
+export function isUndecided(payment: { state: PaymentState }): boolean {
+    return payment.state === "created" || payment.state === "pending";
+}

@@ -11,11 +11,19 @@ import { loggerOptions, logRequests, type LogSink } from "./http/logging";
 import { serveWebApp } from "./http/webApp";
 import { lenderRoutes } from "./lender/routes";
 import { loanRoutes } from "./loans/routes";
+import { gatewayCallbackRoutes, paymentRoutes } from "./payments/routes";
 import type { Services } from "./services";
 
 const JSON_BODY_LIMIT_BYTES = 32 * 1024;
 
-const FEATURES = [customerRoutes, healthRoutes, lenderRoutes, loanRoutes];
+const FEATURES = [
+    customerRoutes,
+    healthRoutes,
+    lenderRoutes,
+    loanRoutes,
+    paymentRoutes,
+    gatewayCallbackRoutes,
+];
 
 export async function buildApp(services: Services, logSink?: LogSink): Promise<Api> {
     const app = Fastify({

@@ -1,5 +1,7 @@
 import type { FastifyBaseLogger } from "fastify";
 import { pruneIdempotencyKeys } from "./http/idempotency";
+import { pruneGatewayExceptions } from "./payments/exceptions";
+import { recheckPayments } from "./payments/recheck";
 import type { Services } from "./services";
 
 /** Background work. Every instance runs every job, so a job claims its rows in the database. */
@@ -9,7 +11,7 @@ export interface Job {
     run(services: Services, log: FastifyBaseLogger): Promise<unknown>;
 }
 
-const JOBS: Job[] = [pruneIdempotencyKeys];
+const JOBS: Job[] = [recheckPayments, pruneGatewayExceptions, pruneIdempotencyKeys];
 
 /** Gives a function that stops the jobs and waits for any that is running. */
 export function startJobs(services: Services, log: FastifyBaseLogger): () => Promise<void> {

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { lenderSettings } from "./lender/settings";
+import { gatewaySettings } from "./payments/settings";
 import { UserError } from "./userError";
 
 export type Environment = Record<string, string | undefined>;
@@ -19,6 +20,7 @@ const settingsSchema = z.object({
     ...placeSettingsSchema.shape,
     LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
     ...lenderSettings,
+    ...gatewaySettings,
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

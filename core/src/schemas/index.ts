@@ -6,3 +6,4 @@ export * from "./ledger";
 export * from "./lender";
 export * from "./loans";
 export * from "./requests";
+export * from "./payments";

@@ -1,6 +1,7 @@
 import type { Lender } from "@loan-account/core";
 import { lenderSchema } from "@loan-account/core/schemas";
 import type { Api } from "../http/api";
+import { gatewayFor } from "../payments/gateway";
 import type { Services } from "../services";
 
 export function lenderRoutes(api: Api, { settings }: Services): void {
@@ -16,7 +17,7 @@ export function lenderRoutes(api: Api, { settings }: Services): void {
         privacyUrl: settings.PRIVACY_URL,
         consentVersion: settings.CONSENT_VERSION,
         appLink: settings.APP_LINK,
-        onlinePayments: false,
+        onlinePayments: gatewayFor(settings) !== null,
     };
     api.get(
         "/lender",

@@ -79,8 +79,10 @@ export async function startProduct({ postgres = false, now = undefined, environm
     }
 
     const db = await open();
+    const first = await listen(db);
+    sandbox.gateway.sendCallbacksTo(first.url);
     return {
-        ...(await listen(db)),
+        ...first,
         ...recordMakers(db, clock),
         db,
         databaseUrl,
