@@ -76,3 +76,9 @@ export const requestDetailSchema = serviceRequestSchema.extend({
     comments: z.array(requestCommentSchema),
 });
 export type RequestDetail = z.infer<typeof requestDetailSchema>;
+
+export const accountDeletionSchema = z.object({
+    erased: z.boolean(),
+    request: requestDetailSchema.nullable().describe("For the lender to act on, when not erased"),
+});
+export type AccountDeletion = z.infer<typeof accountDeletionSchema>;

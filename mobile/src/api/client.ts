@@ -149,5 +149,5 @@ export const api = {
     dataUrl,
     post: <Body>(url: string, data: object = {}) => call<Body>({ method: "POST", url, data }),
     put: <Body>(url: string, data: object) => call<Body>({ method: "PUT", url, data }),
-    delete: (url: string) => call<void>({ method: "DELETE", url }),
+    delete: <Body = void>(url: string) => call<Body>({ method: "DELETE", url }),
 };

@@ -1,5 +1,60 @@
-import { Text } from "react-native";
+import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-export default function ProfileScreen() {
-    return <Text role="heading">Profile</Text>;
+import { useRefreshOnFocus } from "../api";
+import { useCustomer } from "../api/customer";
+import { AppText } from "../components/AppText";
+import { LanguagePicker } from "../components/LanguagePicker";
+import { DeleteAccountRow } from "../components/profile/DeleteAccountRow";
+import { LenderContacts } from "../components/profile/LenderContacts";
+import { LogOutRow } from "../components/profile/LogOutRow";
+import { ProfileForm } from "../components/profile/ProfileForm";
+import { ThemePicker } from "../components/profile/ThemePicker";
+import { QueryView } from "../components/QueryView";
+import { GroupLabel } from "../components/SectionHeading";
+import { SettingsRow } from "../components/SettingsRow";
+import { TabFrame } from "../components/TabFrame";
+import { config } from "../config";
+import type { TabProps } from "../navigation/routes";
+import { layout } from "../styles";
+
+export default function ProfileScreen({ navigation }: TabProps<"Profile">) {
+    const { t } = useTranslation();
+    const query = useCustomer();
+    useRefreshOnFocus(query.refetch);
+
+    return (
+        <TabFrame
+            eyebrow={t("profile.eyebrow")}
+            title={t("common.tabs.Profile")}
+            onRefresh={query.refetch}
+        >
+            <QueryView query={query}>{(customer) => <ProfileForm customer={customer} />}</QueryView>
+            <View style={layout.tightStack}>
+                <GroupLabel title={t("auth.language")} />
+                <LanguagePicker />
+            </View>
+            <View style={layout.tightStack}>
+                <GroupLabel title={t("profile.theme")} />
+                <ThemePicker />
+            </View>
+            <View style={layout.tightStack}>
+                <LenderContacts />
+            </View>
+            <View style={layout.tightStack}>
+                <GroupLabel title={t("profile.account")} />
+                <SettingsRow
+                    icon={MonitorSmartphone}
+                    label={t("auth.devices.title")}
+                    onPress={() => navigation.navigate("Devices")}
+                />
+                <LogOutRow />
+                <DeleteAccountRow />
+            </View>
+            <AppText variant="caption" align="center">
+                {t("profile.version", { version: config.version })}
+            </AppText>
+        </TabFrame>
+    );
 }

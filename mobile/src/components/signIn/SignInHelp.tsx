@@ -7,7 +7,7 @@ import { useLender } from "../../api/lender";
 import { AppText } from "../AppText";
 import { Button } from "../Button";
 import { Sheet } from "../Sheet";
-import { useLenderLink } from "./useLenderLink";
+import { dialLink, useLenderLink } from "./useLenderLink";
 
 /** For a customer who cannot get a code. */
 export function SignInHelp() {
@@ -18,7 +18,7 @@ export function SignInHelp() {
     const call = {
         icon: Phone,
         label: t("auth.help.call", { phone: helpline }),
-        onPress: () => openLink((lender) => `tel:${lender.helpline.replace(/[^\d+]/g, "")}`),
+        onPress: () => openLink((lender) => dialLink(lender.helpline)),
     };
 
     return (

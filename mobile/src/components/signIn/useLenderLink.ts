@@ -5,6 +5,8 @@ import { Linking } from "react-native";
 import { fetchLender, useLender } from "../../api/lender";
 import { useToast } from "../Toast";
 
+export const dialLink = (phone: string) => `tel:${phone.replace(/[^\d+]/g, "")}`;
+
 /** Opens one of the lender's addresses, asking the server for it if it is not known yet. */
 export function useLenderLink() {
     const { t } = useTranslation();

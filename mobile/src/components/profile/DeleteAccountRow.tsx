@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import UserX from "lucide-react-native/icons/user-x";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { errorText } from "../../api";
+import { useDeleteAccount } from "../../api/requests";
+import { useCanWrite, useSession } from "../../session";
+import { ConfirmDialog } from "../ConfirmDialog";
+import { Notice } from "../Notice";
+import { SettingsRow } from "../SettingsRow";
+import { useToast } from "../Toast";
+
+export function DeleteAccountRow() {
+    const { t } = useTranslation();
+    const toast = useToast();
+    const navigation = useNavigation();
+    const { signOut } = useSession();
+    const canWrite = useCanWrite();
+    const deletion = useDeleteAccount();
+    const [asking, setAsking] = useState(false);
+
+    const handleOpen = () => {
+        deletion.reset();
+        setAsking(true);
+    };
+    const handleConfirm = () =>
+        deletion.mutate(undefined, {
+            onSuccess({ request }) {
+                setAsking(false);
+                toast(t(request ? "profile.deletion.requested" : "profile.deletion.erased"));
+                if (request) navigation.navigate("RequestDetail", { requestId: request.id });
+                else void signOut();
+            },
+        });
+
+    return (
+        <>
+            <SettingsRow
+                danger
+                icon={UserX}
+                label={t("profile.deletion.label")}
+                detail={canWrite ? undefined : t("common.needsConnection")}
+                disabled={!canWrite}
+                onPress={handleOpen}
+            />
+            <ConfirmDialog
+                danger
+                visible={asking}
+                title={t("profile.deletion.title")}
+                message={t("profile.deletion.message")}
+                confirmLabel={t("profile.deletion.confirm")}
+                loading={deletion.isPending}
+                onConfirm={handleConfirm}
+                onCancel={() => setAsking(false)}
+            >
+                {deletion.error ? (
+                    <Notice tone="danger" message={errorText(t, deletion.error)} />
+                ) : null}
+            </ConfirmDialog>
+        </>
+    );
+}

@@ -1,0 +1,48 @@
+import Mail from "lucide-react-native/icons/mail";
+import Phone from "lucide-react-native/icons/phone";
+import Scale from "lucide-react-native/icons/scale";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { useTranslation } from "react-i18next";
+
+import { useLender } from "../../api/lender";
+import { QueryPlaceholder } from "../QueryView";
+import { GroupLabel } from "../SectionHeading";
+import { SettingsRow } from "../SettingsRow";
+import { dialLink, useLenderLink } from "../signIn/useLenderLink";
+
+export function LenderContacts() {
+    const { t } = useTranslation();
+    const query = useLender();
+    const openLink = useLenderLink();
+    if (!query.data) return <QueryPlaceholder query={query} />;
+
+    const { name, helpline, grievanceOfficer: officer, privacyUrl } = query.data;
+    return (
+        <>
+            <GroupLabel title={name} />
+            <SettingsRow
+                icon={Phone}
+                label={t("profile.helpline")}
+                detail={helpline}
+                onPress={() => openLink(() => dialLink(helpline))}
+            />
+            <SettingsRow
+                icon={Scale}
+                label={t("profile.grievanceOfficer")}
+                detail={`${officer.name} · ${officer.phone}`}
+                onPress={() => openLink(() => dialLink(officer.phone))}
+            />
+            <SettingsRow
+                icon={Mail}
+                label={t("profile.emailOfficer")}
+                detail={officer.email}
+                onPress={() => openLink(() => `mailto:${officer.email}`)}
+            />
+            <SettingsRow
+                icon={ShieldCheck}
+                label={t("auth.welcome.privacy")}
+                onPress={() => openLink(() => privacyUrl)}
+            />
+        </>
+    );
+}

@@ -1,0 +1,129 @@
+import { formatMobile, type Customer } from "@loan-account/core";
+import { profileUpdateSchema } from "@loan-account/core/schemas";
+import { FormikProvider, useFormik } from "formik";
+import { useEffect, useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { ApiError, errorText } from "../../api";
+import { useUpdateProfile } from "../../api/customer";
+import { useCanWrite, useDraft } from "../../session";
+import { radius, space } from "../../theme";
+import { AppText } from "../AppText";
+import { Button } from "../Button";
+import { Card } from "../Card";
+import { Field } from "../Field";
+import { FormTextField } from "../form/FormFields";
+import { FormStateSelect } from "../form/FormStateSelect";
+import { showFieldProblems, validateWith } from "../form/validation";
+import { Notice } from "../Notice";
+import { OfflineNotice } from "../OfflineNotice";
+import { useToast } from "../Toast";
+
+const FIELDS = ["fullName", "email", "addressLine", "pinCode", "state"] as const;
+type Values = Record<(typeof FIELDS)[number], string>;
+
+const valuesOf = (customer: Customer) =>
+    Object.fromEntries(FIELDS.map((field) => [field, customer[field] ?? ""])) as Values;
+
+function editsOf(before: Values, after: Values): Partial<Values> {
+    const edited = FIELDS.filter((field) => after[field] !== before[field]);
+    return Object.fromEntries(edited.map((field) => [field, after[field]]));
+}
+
+interface ProfileFormProps {
+    customer: Customer;
+}
+
+/** Checks, keeps and sends only what was edited, so a change made elsewhere is never undone. */
+export function ProfileForm({ customer }: ProfileFormProps) {
+    const { t } = useTranslation();
+    const toast = useToast();
+    const canWrite = useCanWrite();
+    const update = useUpdateProfile();
+    const draft = useDraft<Partial<Values>>("profile");
+    const stored = useMemo(() => valuesOf(customer), [customer]);
+    const [failure, setFailure] = useState<unknown>();
+
+    const form = useFormik<Values>({
+        initialValues: { ...stored, ...draft.saved },
+        validate: (values) => validateWith(profileUpdateSchema)(editsOf(stored, values)),
+        async onSubmit(values, helpers) {
+            setFailure(undefined);
+            try {
+                const changes = profileUpdateSchema.parse(editsOf(stored, values));
+                const saved = valuesOf(await update.mutateAsync(changes));
+                void helpers.setValues((typed) => ({ ...saved, ...editsOf(values, typed) }));
+                toast(t("profile.saved"));
+            } catch (error) {
+                const fields = error instanceof ApiError ? error.fields : undefined;
+                if (!showFieldProblems(helpers, values, fields)) setFailure(error);
+            }
+        },
+    });
+
+    const { setValues, values } = form;
+    const lastStored = useRef(stored);
+    useEffect(() => {
+        const before = lastStored.current;
+        lastStored.current = stored;
+        if (before === stored) draft.save(editsOf(stored, values));
+        else void setValues({ ...stored, ...editsOf(before, values) });
+    }, [draft, setValues, stored, values]);
+
+    return (
+        <FormikProvider value={form}>
+            <Card style={styles.card}>
+                <Field label={t("auth.welcome.mobile")} hint={t("profile.mobileHint")}>
+                    <AppText variant="strong">{formatMobile(customer.mobile)}</AppText>
+                </Field>
+                <FormTextField
+                    name="fullName"
+                    label={t("auth.profile.fullName")}
+                    autoComplete="name"
+                    autoCapitalize="words"
+                    autoCorrect={false}
+                />
+                <FormTextField
+                    name="email"
+                    optional
+                    label={t("auth.profile.email")}
+                    inputMode="email"
+                    autoComplete="email"
+                    autoCapitalize="none"
+                    autoCorrect={false}
+                />
+                <FormTextField
+                    name="addressLine"
+                    optional
+                    multiline
+                    label={t("profile.address")}
+                    autoComplete="street-address"
+                    style={styles.address}
+                />
+                <FormTextField
+                    name="pinCode"
+                    label={t("auth.profile.pinCode")}
+                    inputMode="numeric"
+                    autoComplete="postal-code"
+                />
+                <FormStateSelect name="state" />
+                <OfflineNotice />
+                {canWrite && failure ? (
+                    <Notice tone="danger" message={errorText(t, failure)} />
+                ) : null}
+                <Button
+                    label={t("common.save")}
+                    loading={form.isSubmitting}
+                    disabled={!canWrite || Object.keys(editsOf(stored, values)).length === 0}
+                    onPress={form.handleSubmit}
+                />
+            </Card>
+        </FormikProvider>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: space.lg, padding: space.gutter, borderRadius: radius.hero },
+    address: { minHeight: 72 },
+});
