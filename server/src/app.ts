@@ -1,6 +1,7 @@
 import etag from "@fastify/etag";
 import Fastify, { LogController } from "fastify";
 import { serializerCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import { authRoutes } from "./auth/routes";
 import { customerRoutes } from "./customers/routes";
 import { requireSessions } from "./http/access";
 import type { Api } from "./http/api";
@@ -17,6 +18,7 @@ import type { Services } from "./services";
 const JSON_BODY_LIMIT_BYTES = 32 * 1024;
 
 const FEATURES = [
+    authRoutes,
     customerRoutes,
     healthRoutes,
     lenderRoutes,
@@ -30,6 +32,8 @@ export async function buildApp(services: Services, logSink?: LogSink): Promise<A
         logger: loggerOptions(services.settings.LOG_LEVEL, logSink),
         logController: new LogController({ disableRequestLogging: true }),
         bodyLimit: JSON_BODY_LIMIT_BYTES,
+        trustProxy:
+            services.settings.TRUSTED_PROXIES.length > 0 && services.settings.TRUSTED_PROXIES,
         frameworkErrors: answerError,
     }).withTypeProvider<ZodTypeProvider>();
     app.setValidatorCompiler(validateWithZod);

@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from "fastify";
+import { pruneSignIn } from "./auth/prune";
 import { pruneIdempotencyKeys } from "./http/idempotency";
 import { pruneGatewayExceptions } from "./payments/exceptions";
 import { recheckPayments } from "./payments/recheck";
@@ -11,7 +12,7 @@ export interface Job {
     run(services: Services, log: FastifyBaseLogger): Promise<unknown>;
 }
 
-const JOBS: Job[] = [recheckPayments, pruneGatewayExceptions, pruneIdempotencyKeys];
+const JOBS: Job[] = [pruneSignIn, recheckPayments, pruneGatewayExceptions, pruneIdempotencyKeys];
 
 /** Gives a function that stops the jobs and waits for any that is running. */
 export function startJobs(services: Services, log: FastifyBaseLogger): () => Promise<void> {

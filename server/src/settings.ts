@@ -1,4 +1,6 @@
 import { z } from "zod";
+import { authSettings } from "./auth/settings";
+import { httpSettings } from "./http/settings";
 import { lenderSettings } from "./lender/settings";
 import { gatewaySettings } from "./payments/settings";
 import { UserError } from "./userError";
@@ -19,6 +21,8 @@ export const placeSettingsSchema = z.object({
 const settingsSchema = z.object({
     ...placeSettingsSchema.shape,
     LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
+    ...authSettings,
+    ...httpSettings,
     ...lenderSettings,
     ...gatewaySettings,
 });

@@ -20,6 +20,8 @@ export function loggerOptions(level: string, stream?: LogSink): FastifyServerOpt
                 type: error.name,
                 code: codeOf(error),
                 message: withoutNumbers(error.message),
+                cause:
+                    error.cause instanceof Error ? withoutNumbers(error.cause.message) : undefined,
                 stack: withoutNumbers(error.stack),
             }),
         },

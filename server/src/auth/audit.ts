@@ -1,0 +1,31 @@
+import type { Database } from "../db/connection";
+import type { CodeEvent, StartEvent } from "./tables";
+
+/** Who is calling, before they are known to be a customer. */
+export interface Caller {
+    address: string;
+    now: Date;
+}
+
+/** The trail keeps four digits of a number, so it holds no whole one after an account is erased. */
+export async function recordEvent(
+    trx: Database,
+    kind: CodeEvent | StartEvent,
+    mobile: string,
+    { address, now }: Caller,
+    sessionId?: string,
+): Promise<void> {
+    const customerId = trx.selectFrom("customers").select("id").where("mobile", "=", mobile);
+    await trx
+        .insertInto("signInEvents")
+        .values({
+            at: now,
+            kind,
+            // The lock keeps the customer from being erased between this read and the insert.
+            customerId: customerId.forKeyShare(),
+            mobileEnding: mobile.slice(-4),
+            sessionId,
+            clientAddress: address,
+        })
+        .execute();
+}

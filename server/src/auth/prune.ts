@@ -1,0 +1,27 @@
+import { OTP_SEND_WINDOW_SECONDS, SESSION_DAYS } from "@loan-account/core";
+import { sql } from "kysely";
+import { secondsAfter } from "../clock";
+import type { Job } from "../jobs";
+
+const DAY_SECONDS = 86_400;
+const BATCH = 2000;
+
+export const pruneSignIn: Job = {
+    name: "prune sign-in records",
+    everySeconds: 600,
+    async run({ db, clock, settings }) {
+        async function prune(table: string, column: string, olderThanSeconds: number) {
+            const before = secondsAfter(clock.now(), -olderThanSeconds);
+            // Rows in use are skipped, so pruning neither waits on a sign-in nor deadlocks with one.
+            const batch = sql`delete from ${sql.table(table)} where ctid = any (array(
+                select ctid from ${sql.table(table)} where ${sql.ref(column)} <= ${before}
+                limit ${BATCH} for update skip locked))`;
+            while ((await batch.execute(db)).numAffectedRows === BigInt(BATCH));
+        }
+        await prune("otpCodes", "sentAt", OTP_SEND_WINDOW_SECONDS);
+        await prune("otpNumbers", "touchedAt", SESSION_DAYS * DAY_SECONDS);
+        await prune("sendCounters", "resetsAt", 0);
+        await prune("sessions", "expiresAt", 0);
+        await prune("signInEvents", "at", settings.SIGN_IN_EVENT_DAYS * DAY_SECONDS);
+    },
+};

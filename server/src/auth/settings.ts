@@ -1,0 +1,71 @@
+import { z } from "zod";
+import { placeholdersIn } from "./smsTemplate";
+
+const count = z.coerce.number().int().min(1);
+
+function template(...allowed: string[]) {
+    return z.string().superRefine((text, context) => {
+        const unknown = placeholdersIn(text).find((name) => !allowed.includes(name));
+        if (unknown === undefined) return;
+        const choices = allowed.map((name) => `{{${name}}}`).join(", ");
+        context.addIssue(`cannot hold {{${unknown}}}; it may hold ${choices}`);
+    });
+}
+
+const HEADER_PLACEHOLDERS = ["mobile", "code", "templateId", "unicode?A:B"];
+const requestTemplate = template("text", ...HEADER_PLACEHOLDERS);
+
+const urlTemplate = requestTemplate.refine((text) => {
+    const url = URL.canParse(text) ? new URL(text) : null;
+    return url && /^https?:$/.test(url.protocol) && !url.username && !/[{}]/.test(url.host);
+}, "must be an http(s) address with a fixed host and no user name (put that in SMS_HEADERS)");
+
+const headersTemplate = z
+    .string()
+    .transform((text, context): unknown => {
+        try {
+            return JSON.parse(text);
+        } catch {
+            context.addIssue('must be a JSON object, such as {"authkey": "..."}');
+            return z.NEVER;
+        }
+    })
+    .pipe(
+        z.record(
+            z.string().regex(/^[\w-]+$/),
+            template(...HEADER_PLACEHOLDERS).regex(/^[ -~]*$/, "must be printable ASCII"),
+        ),
+    );
+
+const messageText = template("code", "lender", "minutes").refine(
+    (text) => text.includes("{{code}}"),
+    "must hold {{code}}",
+);
+const templateId = z.string().regex(/^[\w-]+$/, "must be letters, digits or hyphens");
+
+export const authSettings = {
+    OTP_SECRET: z.string(),
+    SMS_URL: urlTemplate,
+    SMS_HEADERS: headersTemplate.default({}),
+    SMS_BODY: requestTemplate.optional(),
+    SMS_BODY_FORMAT: z.enum(["json", "form", "xml"]).default("json"),
+    SMS_SUCCESS_TEXT: z.string().optional(),
+    // Under the app's 20 seconds, so that it hears of the failure.
+    SMS_TIMEOUT_MS: count.max(15_000).default(8000),
+    SMS_TEXT_EN: messageText.default(
+        "{{code}} is your {{lender}} sign-in code. It works for {{minutes}} minutes. Never share it, not even with our staff.",
+    ),
+    SMS_TEXT_HI: messageText.default(
+        "{{code}} आपका {{lender}} साइन-इन कोड है। यह {{minutes}} मिनट तक मान्य है। इसे किसी को न बताएं।",
+    ),
+    SMS_TEXT_TA: messageText.default(
+        "{{code}} உங்கள் {{lender}} உள்நுழைவுக் குறியீடு. {{minutes}} நிமிடங்கள் செல்லும். யாரிடமும் பகிர வேண்டாம்.",
+    ),
+    SMS_TEMPLATE_ID_EN: templateId.optional(),
+    SMS_TEMPLATE_ID_HI: templateId.optional(),
+    SMS_TEMPLATE_ID_TA: templateId.optional(),
+    SMS_CAP_PER_NUMBER_DAY: count.default(16),
+    SMS_CAP_PER_ADDRESS_HOUR: count.default(2000),
+    SMS_CAP_TOTAL_HOUR: count.default(20_000),
+    SIGN_IN_EVENT_DAYS: count.max(36_500).default(400),
+};
