@@ -1,0 +1,173 @@
+import {
+    formatRupees,
+    reversalEffects,
+    type AllocatedPayment,
+    type Payment,
+} from "@loan-account/core";
+import { useNavigation } from "@react-navigation/native";
+import Calendar from "lucide-react-native/icons/calendar";
+import Hash from "lucide-react-native/icons/hash";
+import ReceiptText from "lucide-react-native/icons/receipt-text";
+import Share2 from "lucide-react-native/icons/share-2";
+import Wallet from "lucide-react-native/icons/wallet";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useLedger, useLoan } from "../../api/loans";
+import { sharePdf } from "../../device/shareFile";
+import { receiptPdf } from "../../documents/receiptPdf";
+import { useLanguage } from "../../i18n";
+import { amountInWords } from "../../i18n/amountInWords";
+import { useDates } from "../../i18n/dates";
+import { now, useOnline } from "../../session";
+import { layout } from "../../styles";
+import { AppText } from "../AppText";
+import { BigAmount } from "../BigAmount";
+import { Button } from "../Button";
+import { InfoPanel, InfoRow } from "../InfoPanel";
+import { LoadingState } from "../LoadingState";
+import { Notice } from "../Notice";
+import { Sheet } from "../Sheet";
+import { StatusPill } from "../StatusPill";
+import { CoveredInstalments } from "./CoveredInstalments";
+import { latestCopy } from "./latestCopy";
+import { STATE_LOOKS } from "./paymentLooks";
+import { explainPayment, hasReceipt, paymentFacts } from "./paymentWords";
+import { useSharing } from "./useSharing";
+
+const FACT_ICONS = {
+    number: ReceiptText,
+    date: Calendar,
+    started: Calendar,
+    mode: Wallet,
+    reference: Hash,
+};
+
+interface ReceiptSheetProps {
+    payment: Payment | AllocatedPayment;
+    onClose: () => void;
+}
+
+/** A payment's receipt, or its details if it has none. Open while it is mounted. */
+export function ReceiptSheet({ payment: given, onClose }: ReceiptSheetProps) {
+    const { t } = useTranslation();
+    const wording = { t, dates: useDates() };
+    const language = useLanguage();
+    const navigation = useNavigation();
+    const online = useOnline();
+    const sharing = useSharing();
+    const ledger = useLedger(given.loanId);
+    const loan = useLoan(given.loanId).data ?? ledger.data?.loan;
+
+    const inLedger = ledger.data?.payments.find(({ id }) => id === given.id);
+    const payment = latestCopy(given, inLedger);
+    const { state, amount, reversalReason: reason } = payment;
+    const look = STATE_LOOKS[state];
+    const stateName = t(`ledger.states.${state}`);
+    const effect =
+        state === "reversed" && ledger.data
+            ? reversalEffects(ledger.data).get(given.id)
+            : undefined;
+    const explanation = state === "success" ? null : explainPayment(wording, payment, effect);
+    const lacksSplit = state === "success" && !("covered" in payment);
+
+    const handleShare = () => {
+        if (!loan) return;
+        sharing.share({
+            format: "pdf",
+            loan,
+            asOf: payment === inLedger ? ledger.dataUpdatedAt : now(),
+            send: (context) => sharePdf(receiptPdf(context, payment)),
+        });
+    };
+
+    const handleReport = () => {
+        onClose();
+        navigation.navigate("NewRequest", {
+            loanId: payment.loanId,
+            category: "paymentIssue",
+            description: t("ledger.receipt.reportDescription", {
+                amount: formatRupees(amount),
+                date: wording.dates.long(payment.paidOn),
+                reference: payment.reference,
+                state: stateName,
+            }),
+        });
+    };
+
+    const footer = hasReceipt(payment) ? (
+        <>
+            {sharing.failed ? <Notice tone="danger" message={t("common.shareFailed")} /> : null}
+            <Button
+                icon={Share2}
+                label={t("ledger.receipt.share")}
+                disabled={lacksSplit || !loan}
+                loading={sharing.busyWith !== null}
+                onPress={handleShare}
+            />
+        </>
+    ) : (
+        <Button label={t("common.done")} onPress={onClose} />
+    );
+
+    return (
+        <Sheet
+            visible
+            title={t(`ledger.receipt.${hasReceipt(payment) ? "title" : "detailsTitle"}`)}
+            onClose={onClose}
+            footer={footer}
+            testID="receipt"
+        >
+            <View style={layout.tightStack}>
+                <StatusPill centered label={stateName} {...look} />
+                <BigAmount
+                    paise={amount}
+                    size={40}
+                    align="center"
+                    color={state === "success" ? "text" : "muted"}
+                />
+                {hasReceipt(payment) ? (
+                    <AppText variant="small" align="center">
+                        {amountInWords(amount, language)}
+                    </AppText>
+                ) : null}
+            </View>
+
+            {explanation && reason ? (
+                <Notice
+                    {...look}
+                    title={explanation}
+                    message={`${t("ledger.receipt.reason", { reason })}\n${t("ledger.receipt.void")}`}
+                />
+            ) : explanation ? (
+                <Notice tone={look.tone} message={explanation} />
+            ) : null}
+
+            <InfoPanel>
+                {paymentFacts(wording, payment).map(({ name, label, value }) => (
+                    <InfoRow key={name} icon={FACT_ICONS[name]} label={label} value={value} />
+                ))}
+            </InfoPanel>
+
+            {state === "success" && "covered" in payment ? (
+                <CoveredInstalments payment={payment} />
+            ) : null}
+            {lacksSplit && ledger.isFetching ? <LoadingState compact /> : null}
+            {lacksSplit && !ledger.isFetching ? (
+                <Notice
+                    tone="warning"
+                    message={t("ledger.receipt.splitUnavailable")}
+                    action={
+                        online
+                            ? { label: t("common.retry"), onPress: () => void ledger.refetch() }
+                            : undefined
+                    }
+                />
+            ) : null}
+
+            {state === "success" ? null : (
+                <Button variant="text" label={t("ledger.receipt.report")} onPress={handleReport} />
+            )}
+        </Sheet>
+    );
+}

@@ -1,0 +1,36 @@
+import type { Payment, PaymentState } from "@loan-account/core";
+import Banknote from "lucide-react-native/icons/banknote";
+import Check from "lucide-react-native/icons/check";
+import Clock from "lucide-react-native/icons/clock";
+import CreditCard from "lucide-react-native/icons/credit-card";
+import Landmark from "lucide-react-native/icons/landmark";
+import Repeat from "lucide-react-native/icons/repeat";
+import Signature from "lucide-react-native/icons/signature";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import X from "lucide-react-native/icons/x";
+
+import type { Tone } from "../../theme";
+import type { IconComponent } from "../../types";
+
+export const STATE_LOOKS: Record<PaymentState, { tone: Tone; icon: IconComponent }> = {
+    created: { tone: "warning", icon: Clock },
+    pending: { tone: "warning", icon: Clock },
+    success: { tone: "success", icon: Check },
+    failed: { tone: "danger", icon: X },
+    reversed: { tone: "danger", icon: Undo2 },
+};
+
+const MODE_ICONS = new Map<string | null, IconComponent>([
+    [null, Smartphone],
+    ["upi", Smartphone],
+    ["wallet", Smartphone],
+    ["cash", Banknote],
+    ["cheque", Signature],
+    ["nach", Repeat],
+    ["card", CreditCard],
+]);
+
+export function modeIcon({ mode }: Payment): IconComponent {
+    return MODE_ICONS.get(mode) ?? Landmark;
+}
