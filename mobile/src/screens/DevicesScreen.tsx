@@ -3,7 +3,7 @@ import LogOut from "lucide-react-native/icons/log-out";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { errorText } from "../api";
 import { useDevices, useSignOutDevices } from "../api/devices";
@@ -48,7 +48,7 @@ export default function DevicesScreen() {
                 {device.current ? (
                     <StatusPill centered tone="success" label={t("auth.devices.current")} />
                 ) : (
-                    <AppText variant="caption" style={layout.shrink}>
+                    <AppText variant="caption" style={styles.lastUsed}>
                         {t("auth.devices.lastUsed", { time: dates.dateTime(device.lastSeenAt) })}
                     </AppText>
                 )}
@@ -117,3 +117,5 @@ function warningFor(target: DeviceSession | "all") {
     if (target === "all") return "confirmAll";
     return target.current ? "confirmThis" : "confirmOne";
 }
+
+const styles = StyleSheet.create({ lastUsed: { flexGrow: 1, flexShrink: 1, flexBasis: 120 } });

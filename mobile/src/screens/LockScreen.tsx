@@ -17,7 +17,7 @@ import { TabFrame } from "../components/TabFrame";
 import { now } from "../device/clock";
 import { useOnline } from "../device/network";
 import { hasScreenLock } from "../device/screenLock";
-import { savedChallenge, sendCode } from "../session/challenge";
+import { awaitLateCode, savedChallenge, sendCode } from "../session/challenge";
 import { openReadOnly } from "../session/lock";
 import { signOut } from "../session/signOut";
 import type { Credentials } from "../session/state";
@@ -65,7 +65,12 @@ export default function LockScreen({ credentials: { mobile, expiresAt } }: LockS
                 <AppText color="muted" align="center">
                     {t("auth.lock.why")}
                 </AppText>
-                {online && failure ? <SendFailure error={failure} /> : null}
+                {online && failure ? (
+                    <SendFailure
+                        error={failure}
+                        onHaveCode={() => setChallenge(awaitLateCode({ mobile }))}
+                    />
+                ) : null}
                 {online || canViewOffline ? null : (
                     <Notice
                         tone="warning"

@@ -8,11 +8,14 @@ import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 
 import { fetchLender, useLender } from "../api/lender";
+import { AppText } from "../components/AppText";
 import { Button } from "../components/Button";
 import { Card } from "../components/Card";
 import { FormCheckbox } from "../components/form/FormFields";
 import { useFormField, validateWith } from "../components/form/validation";
+import { GradientCard } from "../components/GradientCard";
 import { LanguagePicker } from "../components/LanguagePicker";
+import { Logo } from "../components/Logo";
 import { Notice } from "../components/Notice";
 import { SendFailure } from "../components/signIn/SendFailure";
 import { SignInHelp } from "../components/signIn/SignInHelp";
@@ -21,8 +24,9 @@ import { TabFrame } from "../components/TabFrame";
 import { TextField } from "../components/TextField";
 import { useOnline } from "../device/network";
 import type { SignedOutProps } from "../navigation/SignedOutNavigator";
-import { sendCode } from "../session/challenge";
+import { awaitLateCode, sendCode, type Recipient } from "../session/challenge";
 import { session } from "../session/state";
+import { layout } from "../styles";
 import { radius, space } from "../theme";
 
 const welcomeSchema = z.object({
@@ -35,7 +39,7 @@ export default function WelcomeScreen({ navigation, route }: SignedOutProps<"Wel
     const online = useOnline();
     const { data: lender } = useLender();
     const openLink = useLenderLink();
-    const [failure, setFailure] = useState<unknown>();
+    const [failure, setFailure] = useState<{ error: unknown; recipient?: Recipient }>();
     const state = session.get();
 
     const form = useFormik({
@@ -46,14 +50,18 @@ export default function WelcomeScreen({ navigation, route }: SignedOutProps<"Wel
             try {
                 const { mobile } = welcomeSchema.parse(values);
                 const { consentVersion } = lender ?? (await fetchLender());
-                const { challenge, error } = await sendCode({ mobile, consentVersion });
+                const recipient = { mobile, consentVersion };
+                const { challenge, error } = await sendCode(recipient);
                 if (challenge) navigation.navigate("OtpEntry", { challenge });
-                setFailure(error);
+                else setFailure({ error, recipient });
             } catch (error) {
-                setFailure(error);
+                setFailure({ error });
             }
         },
     });
+    const unsentTo = failure?.recipient;
+    const handleHaveCode =
+        unsentTo && (() => navigation.navigate("OtpEntry", { challenge: awaitLateCode(unsentTo) }));
     const handleSend = () => {
         if (online && !form.isSubmitting) form.handleSubmit();
     };
@@ -90,7 +98,9 @@ export default function WelcomeScreen({ navigation, route }: SignedOutProps<"Wel
                     {online ? null : (
                         <Notice tone="warning" icon={WifiOff} message={t("auth.welcome.offline")} />
                     )}
-                    {online && failure ? <SendFailure error={failure} /> : null}
+                    {online && failure ? (
+                        <SendFailure error={failure.error} onHaveCode={handleHaveCode} />
+                    ) : null}
                     <Button
                         label={t("auth.welcome.send")}
                         loading={form.isSubmitting}
@@ -99,6 +109,12 @@ export default function WelcomeScreen({ navigation, route }: SignedOutProps<"Wel
                     />
                 </Card>
             </FormikProvider>
+            <GradientCard style={layout.row}>
+                <Logo size={56} />
+                <AppText variant="label" style={layout.fill}>
+                    {t("auth.welcome.pitch")}
+                </AppText>
+            </GradientCard>
             <View style={styles.foot}>
                 <SignInHelp />
             </View>

@@ -61,6 +61,12 @@ const lockedOut = (recipient: Recipient, error: ApiError) => ({
     lockedUntil: after(error.retryAfterSeconds),
 });
 
+/** A send that was reported as failed may still deliver, late, and that code works. */
+export function awaitLateCode({ mobile, consentVersion }: Recipient): Challenge {
+    const times = { expiresAt: after(OTP_VALID_SECONDS), resendAt: now() };
+    return keep({ mobile, consentVersion, ...times }, shelfInUse());
+}
+
 export interface Outcome {
     /** Missing when there is nothing to enter a code for. */
     challenge?: Challenge;

@@ -74,18 +74,20 @@ export function CodeEntry({ challenge: initial, shownMobile, leave }: CodeEntryP
         </>
     );
 
+    const mayResend = resendsLeft !== 0 || expired;
     const resending = (
         <View>
-            {resendsLeft !== 0 || expired ? (
+            {mayResend && resendSeconds > 0 ? (
+                <AppText role="timer" variant="label" align="center" style={styles.countdown}>
+                    {t("auth.code.resendIn", { time: asClock(resendSeconds) })}
+                </AppText>
+            ) : null}
+            {mayResend && resendSeconds === 0 ? (
                 <Button
                     variant={expired ? "primary" : "text"}
-                    label={
-                        resendSeconds > 0
-                            ? t("auth.code.resendIn", { time: asClock(resendSeconds) })
-                            : t(expired ? "auth.code.sendNew" : "auth.code.resend")
-                    }
+                    label={t(expired ? "auth.code.sendNew" : "auth.code.resend")}
                     loading={step === "sending"}
-                    disabled={resendSeconds > 0 || !online || step === "checking"}
+                    disabled={!online || step === "checking"}
                     onPress={handleResend}
                 />
             ) : null}
@@ -142,6 +144,8 @@ export function CodeEntry({ challenge: initial, shownMobile, leave }: CodeEntryP
 }
 
 const styles = StyleSheet.create({
+    // As tall as the button that takes its place.
+    countdown: { paddingVertical: 13.5 },
     advice: { flexGrow: 1 },
     card: { padding: space.gutter, borderRadius: radius.hero },
 });

@@ -8,12 +8,14 @@ import { Notice } from "../Notice";
 
 interface SendFailureProps {
     error: unknown;
+    /** For a customer whose SMS came after all. */
+    onHaveCode?: () => void;
 }
 
 const MINUTE_MS = 60_000;
 
 /** Why no code was sent, and when to try again if the server said. */
-export function SendFailure({ error }: SendFailureProps) {
+export function SendFailure({ error, onHaveCode }: SendFailureProps) {
     const { t } = useTranslation();
     const dates = useDates();
     const [failedAt] = useState(now);
@@ -21,5 +23,12 @@ export function SendFailure({ error }: SendFailureProps) {
     const retryAt =
         waitSeconds && Math.ceil((failedAt + waitSeconds * 1000) / MINUTE_MS) * MINUTE_MS;
     const wait = retryAt && t("auth.code.tryAfter", { time: dates.dateTime(retryAt) });
-    return <Notice tone="danger" message={[errorText(t, error), wait].filter(Boolean).join(" ")} />;
+    const action = onHaveCode && { label: t("auth.code.haveCode"), onPress: onHaveCode };
+    return (
+        <Notice
+            tone="danger"
+            action={action}
+            message={[errorText(t, error), wait].filter(Boolean).join(" ")}
+        />
+    );
 }
