@@ -56,6 +56,7 @@ const config: ExpoConfig = {
     plugins: [
         // Plugins edit files in reverse order, so the first has the last word.
         "./plugins/withoutPushEntitlement",
+        "./plugins/withReminderTaps",
         [
             "expo-splash-screen",
             { image: "./assets/splash.png", imageWidth: 120, backgroundColor: INDIGO },

@@ -13,6 +13,7 @@ export * from "./paying";
 export * from "./paymentSearch";
 export * from "./people";
 export * from "./problems";
+export * from "./reminders";
 export * from "./requests";
 export * from "./schedule";
 export * from "./signIn";

@@ -125,6 +125,15 @@ describe("the iOS project", () => {
         expect(info()).not.toContain("Allow $(PRODUCT_NAME)");
     });
 
+    test("listens for taps on reminders before React Native starts", () => {
+        expect(read("ios/LoanAccount/AppDelegate.swift")).toMatch(
+            /startMonitorNotifications\(\)[^]*startReactNative[^]*class ReminderTapKeeper/,
+        );
+        expect(read("ios/LoanAccount/LoanAccount-Bridging-Header.h")).toContain(
+            '#import "RNNotifications.h"',
+        );
+    });
+
     test("has no push entitlement and one notification library", () => {
         expect(read("ios/LoanAccount/LoanAccount.entitlements")).not.toContain("aps-environment");
         const linked = linkedPackages("ios");

@@ -33,5 +33,18 @@ jest.mock("expo-local-authentication", () => {
     };
 });
 
+jest.mock("expo-haptics", () => ({
+    NotificationFeedbackType: { Success: "success", Error: "error" },
+    notificationAsync: jest.fn(async () => {}),
+}));
+
+jest.mock("../src/device/paymentLauncher", () => require("./paymentLauncher"));
+
+// The sheet's gestures and animation are tried in the browser tests.
+jest.mock("../src/components/pay/SlidingSheet", () => ({
+    __esModule: true,
+    default: ({ children }) => children,
+}));
+
 // A phone has React Native's FormData, which takes a file by its address; Node's does not.
 global.FormData = require("react-native/Libraries/Network/FormData").default;

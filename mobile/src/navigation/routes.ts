@@ -21,8 +21,8 @@ export type StackParams = {
     Schedule: { loanId: string };
     PaymentHistory: { loanId: string };
     Statement: { loanId: string };
-    /** `amount` is in paise. */
-    PayEmi: { loanId: string; amount?: number };
+    /** `amount` is in paise. The screen sets `paymentId` once its checkout has begun. */
+    PayEmi: { loanId: string; amount?: number; paymentId?: string };
     PaymentResult: { paymentId: string };
     NewRequest: { loanId?: string; category?: RequestCategory; description?: string } | undefined;
     RequestDetail: { requestId: string };

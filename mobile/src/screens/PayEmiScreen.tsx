@@ -1,5 +1,176 @@
-import { Text } from "react-native";
+import {
+    canPay,
+    formatRupees,
+    isOpenLoan,
+    loanStanding,
+    maskAccountNo,
+    MINIMUM_PAYMENT,
+    parseRupees,
+    paymentAmountProblem,
+    plainRupees,
+    type Day,
+    type Loan,
+    type Paise,
+} from "@loan-account/core";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 
-export default function PayEmiScreen() {
-    return <Text role="heading">PayEmi</Text>;
+import { useLender } from "../api/lender";
+import { useLoan } from "../api/loans";
+import { Button } from "../components/Button";
+import { Card } from "../components/Card";
+import { DetailFrame } from "../components/DetailFrame";
+import { EmptyState } from "../components/EmptyState";
+import { InfoRow } from "../components/InfoPanel";
+import { Notice } from "../components/Notice";
+import { OfflineNotice } from "../components/OfflineNotice";
+import { AmountEntry } from "../components/pay/AmountEntry";
+import { PaymentSheet } from "../components/pay/PaymentSheet";
+import { useCheckout } from "../components/pay/useCheckout";
+import { QueryPlaceholder, SavedDataNotice } from "../components/QueryView";
+import { useDates } from "../i18n/dates";
+import type { StackProps } from "../navigation/routes";
+import { useCanWrite, useToday } from "../session";
+import { layout } from "../styles";
+
+export default function PayEmiScreen(props: StackProps<"PayEmi">) {
+    const { navigation, route } = props;
+    const { loanId } = route.params;
+    const { t } = useTranslation();
+    const query = useLoan(loanId);
+    const lender = useLender().data;
+    const canWrite = useCanWrite();
+    const today = useToday();
+    const checkout = useCheckout(props);
+    const [typed, setTyped] = useState<string>();
+    const loan = query.data;
+
+    if (!loan) {
+        return (
+            <DetailFrame title={t("pay.title")}>
+                <QueryPlaceholder query={query} />
+            </DetailFrame>
+        );
+    }
+
+    // Until the customer types, the field follows the amount due as fresher data arrives.
+    const due = Math.max(loanStanding(loan, today).amountDue, MINIMUM_PAYMENT);
+    const text = typed ?? plainRupees(route.params.amount ?? due);
+    const parsed = parseRupees(text);
+    const problem = parsed === null ? "amountInvalid" : paymentAmountProblem(parsed, loan);
+    const amount = problem ? null : parsed;
+    const unavailable = lender?.onlinePayments === false;
+
+    const handleType = (next: string) => {
+        setTyped(next);
+        navigation.setParams({ amount: parseRupees(next) ?? undefined });
+    };
+    const handlePay = () => {
+        Keyboard.dismiss();
+        if (amount !== null) checkout.open(amount);
+    };
+    const handleSeePending = () => {
+        checkout.close();
+        navigation.navigate("PaymentHistory", { loanId });
+    };
+    const closure = {
+        label: t("pay.requestClosure"),
+        onPress: () => navigation.replace("NewRequest", { loanId, category: "nocClosure" }),
+    };
+
+    const tray = (
+        <>
+            <OfflineNotice message={t("pay.offline")} />
+            <Button
+                label={amount ? t("pay.payAmount", { amount: formatRupees(amount) }) : t("pay.pay")}
+                disabled={amount === null || !canWrite || unavailable}
+                onPress={handlePay}
+            />
+        </>
+    );
+
+    return (
+        <DetailFrame
+            title={t("pay.title")}
+            subtitle={`${t(`common.products.${loan.product}`)} · ${maskAccountNo(loan.accountNo)}`}
+            tray={canPay(loan) ? tray : undefined}
+        >
+            <SavedDataNotice query={query} />
+            {canPay(loan) ? (
+                <>
+                    {unavailable ? (
+                        <Notice
+                            tone="warning"
+                            title={t("problems.paymentsUnavailable")}
+                            message={t("pay.otherWays", { helpline: lender.helpline })}
+                        />
+                    ) : null}
+                    <Card style={layout.stack}>
+                        <AmountEntry
+                            label={t("pay.amount")}
+                            value={text}
+                            onChangeText={handleType}
+                            error={problem ?? undefined}
+                        />
+                        {amount ? <AmountNote amount={amount} due={due} loan={loan} /> : null}
+                    </Card>
+                    <Dues loan={loan} today={today} />
+                </>
+            ) : (
+                <EmptyState
+                    icon={CircleCheck}
+                    title={t("pay.nothingToPay")}
+                    message={t(isOpenLoan(loan) ? "pay.underOneRupee" : "problems.loanNotOpen")}
+                    action={isOpenLoan(loan) ? closure : undefined}
+                />
+            )}
+            <PaymentSheet loan={loan} checkout={checkout} onSeePending={handleSeePending} />
+        </DetailFrame>
+    );
+}
+
+interface AmountNoteProps {
+    amount: Paise;
+    due: Paise;
+    loan: Loan;
+}
+
+function AmountNote({ amount, due, loan }: AmountNoteProps) {
+    const { t } = useTranslation();
+    if (amount === due) return null;
+    const difference = { amount: formatRupees(Math.abs(amount - due)) };
+    if (amount < due) return <Notice tone="warning" message={t("pay.belowDue", difference)} />;
+    const hint = amount === loan.outstanding ? ` ${t("pay.closingEarly")}` : "";
+    return <Notice message={t("pay.aboveDue", difference) + hint} />;
+}
+
+interface DuesProps {
+    loan: Loan;
+    today: Day;
+}
+
+function Dues({ loan, today }: DuesProps) {
+    const { t } = useTranslation();
+    const dates = useDates();
+    const { overdue, overdueSince, nextEmi } = loanStanding(loan, today);
+    return (
+        <Card style={layout.stack}>
+            {overdueSince ? (
+                <InfoRow
+                    label={t("pay.overdueSince", { date: dates.short(overdueSince) })}
+                    value={formatRupees(overdue)}
+                    color="danger"
+                />
+            ) : null}
+            {nextEmi ? (
+                <InfoRow
+                    label={t("pay.emiDueOn", { date: dates.short(nextEmi.dueDate) })}
+                    value={formatRupees(nextEmi.amount)}
+                />
+            ) : null}
+            <InfoRow label={t("pay.outstanding")} value={formatRupees(loan.outstanding)} />
+        </Card>
+    );
 }

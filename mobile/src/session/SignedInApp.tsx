@@ -3,6 +3,7 @@ import { useState } from "react";
 
 import { NavigationRoot } from "../navigation/NavigationRoot";
 import { SignedInNavigator } from "../navigation/SignedInNavigator";
+import { Reminders } from "../reminders/Reminders";
 import { useShelf } from "./hooks";
 
 /** Remembers its screens, since a phone may kill the app while the customer reads an SMS or pays. */
@@ -21,6 +22,7 @@ export function SignedInApp() {
     return (
         <NavigationRoot initialState={initialState} onStateChange={handleStateChange}>
             <SignedInNavigator />
+            <Reminders />
         </NavigationRoot>
     );
 }

@@ -1,0 +1,44 @@
+import { addDays, indiaMoment, type Day } from "./days";
+import type { Instalment, Loan } from "./schemas/loans";
+
+export const REMINDER_DAYS_BEFORE = [3, 0] as const;
+export const REMINDER_HOUR = 9;
+/** iOS keeps 64 pending notifications and drops the rest. */
+export const MOST_REMINDERS = 60;
+
+export interface Reminder {
+    loanId: string;
+    dueDate: Day;
+    daysBefore: (typeof REMINDER_DAYS_BEFORE)[number];
+    at: Date;
+}
+
+/** The loan's own dues say what is unpaid; a schedule, however old, only adds the later dates. */
+export interface RemindedLoan extends Pick<Loan, "id" | "dues"> {
+    schedule?: Pick<Instalment, "seq" | "dueDate" | "total">[];
+}
+
+/** The reminders still to come, soonest first. */
+export function planReminders(loans: RemindedLoan[], now: Date): Reminder[] {
+    return loans
+        .flatMap((loan) =>
+            unpaidDays(loan).flatMap((dueDate) =>
+                REMINDER_DAYS_BEFORE.map((daysBefore) => ({
+                    loanId: loan.id,
+                    dueDate,
+                    daysBefore,
+                    at: indiaMoment(addDays(dueDate, -daysBefore), REMINDER_HOUR),
+                })),
+            ),
+        )
+        .filter(({ at }) => at > now)
+        .sort((a, b) => a.at.getTime() - b.at.getTime())
+        .slice(0, MOST_REMINDERS);
+}
+
+function unpaidDays({ dues, schedule = [] }: RemindedLoan): Day[] {
+    const last = dues.at(-1);
+    if (!last) return [];
+    const later = schedule.filter(({ seq, total }) => seq > last.seq && total > 0);
+    return [...new Set([...dues, ...later].map(({ dueDate }) => dueDate))];
+}

@@ -1,0 +1,101 @@
+import { formatRupees, maskAccountNo, type Loan } from "@loan-account/core";
+import X from "lucide-react-native/icons/x";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { errorText } from "../../api/errors";
+import { useLender } from "../../api/lender";
+import { lazyScreen } from "../../navigation/lazyScreen";
+import { useCanWrite } from "../../session";
+import { layout } from "../../styles";
+import { space } from "../../theme";
+import { AppText } from "../AppText";
+import { BigAmount } from "../BigAmount";
+import { Button } from "../Button";
+import { IconButton } from "../IconButton";
+import { InfoPanel, InfoRow } from "../InfoPanel";
+import { Notice } from "../Notice";
+import { OfflineNotice } from "../OfflineNotice";
+import { Overlay } from "../Overlay";
+import type { Checkout } from "./useCheckout";
+
+const importSlidingSheet = () => import("./SlidingSheet");
+const SlidingSheet = lazyScreen(importSlidingSheet);
+
+const NOTICE_TONES = { duplicate: "warning", paying: "primary", unopened: "warning" } as const;
+
+interface PaymentSheetProps {
+    loan: Loan;
+    checkout: Checkout;
+    onSeePending: () => void;
+}
+
+export function PaymentSheet({ loan, checkout, onSeePending }: PaymentSheetProps) {
+    const { t } = useTranslation();
+    const lender = useLender().data;
+    const canWrite = useCanWrite();
+    const { amount, step, error, proceed, close } = checkout;
+
+    // Fetched while the amount is typed. If that fails, opening the sheet tries again.
+    useEffect(() => void importSlidingSheet().catch(() => {}), []);
+
+    if (amount === undefined) return null;
+    const title = t("pay.sheet.title");
+    const labels = {
+        review: t(error ? "common.retry" : "pay.sheet.proceed"),
+        ordering: t("pay.sheet.proceed"),
+        duplicate: t("pay.sheet.payAgain"),
+        unopened: t("pay.openPage"),
+    };
+    return (
+        <Overlay visible label={title} onClose={close}>
+            <SlidingSheet onDraggedAway={step === "ordering" ? undefined : close}>
+                <View style={styles.header}>
+                    <AppText role="heading" aria-level={2} variant="heading" style={layout.fill}>
+                        {title}
+                    </AppText>
+                    <IconButton icon={X} label={t("common.close")} onPress={close} />
+                </View>
+                <BigAmount paise={amount} size={40} align="center" />
+                {step === "review" || step === "ordering" ? (
+                    <InfoPanel>
+                        {lender ? <InfoRow label={t("pay.sheet.to")} value={lender.name} /> : null}
+                        <InfoRow
+                            label={t(`common.products.${loan.product}`)}
+                            value={maskAccountNo(loan.accountNo)}
+                        />
+                        <InfoRow
+                            label={t("pay.sheet.left")}
+                            value={formatRupees(Math.max(0, loan.outstanding - amount))}
+                        />
+                    </InfoPanel>
+                ) : (
+                    <Notice tone={NOTICE_TONES[step]} message={t(`pay.sheet.${step}`)} />
+                )}
+                {error && canWrite ? <Notice tone="danger" message={errorText(t, error)} /> : null}
+                <OfflineNotice message={t("pay.offline")} />
+                <View style={layout.tightStack}>
+                    {step === "duplicate" ? (
+                        <Button label={t("pay.sheet.seePending")} onPress={onSeePending} />
+                    ) : null}
+                    {step === "paying" ? (
+                        <Button label={t("pay.sheet.check")} variant="secondary" onPress={close} />
+                    ) : (
+                        <Button
+                            label={labels[step]}
+                            variant={step === "duplicate" ? "secondary" : "primary"}
+                            loading={step === "ordering"}
+                            disabled={!canWrite}
+                            onPress={proceed}
+                        />
+                    )}
+                </View>
+            </SlidingSheet>
+        </Overlay>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { flexDirection: "row", alignItems: "center", marginRight: -space.md },
+});
