@@ -51,7 +51,8 @@ module.exports = (config) => {
         (project) => {
             const { platformProjectRoot: root, projectName: name } = project.modRequest;
             const header = path.join(root, name, `${name}-Bridging-Header.h`);
-            if (!fs.readFileSync(header, "utf8").includes(HEADERS)) fs.appendFileSync(header, HEADERS);
+            if (!fs.readFileSync(header, "utf8").includes(HEADERS))
+                fs.appendFileSync(header, HEADERS);
             return project;
         },
     ]);

@@ -12,6 +12,7 @@ import { LogOutRow } from "../components/profile/LogOutRow";
 import { ProfileForm } from "../components/profile/ProfileForm";
 import { ThemePicker } from "../components/profile/ThemePicker";
 import { QueryView } from "../components/QueryView";
+import { ReminderToggle } from "../components/ReminderToggle";
 import { GroupLabel } from "../components/SectionHeading";
 import { SettingsRow } from "../components/SettingsRow";
 import { TabFrame } from "../components/TabFrame";
@@ -31,6 +32,7 @@ export default function ProfileScreen({ navigation }: TabProps<"Profile">) {
             onRefresh={query.refetch}
         >
             <QueryView query={query}>{(customer) => <ProfileForm customer={customer} />}</QueryView>
+            <ReminderToggle />
             <View style={layout.tightStack}>
                 <GroupLabel title={t("auth.language")} />
                 <LanguagePicker />

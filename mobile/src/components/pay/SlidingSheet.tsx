@@ -33,7 +33,11 @@ export default function SlidingSheet({ onDraggedAway, children }: SlidingSheetPr
             >
                 <BottomSheetScrollView>
                     <View
-                        style={[layout.column, styles.content, { paddingBottom: space.xl + insets.bottom }]}
+                        style={[
+                            layout.column,
+                            styles.content,
+                            { paddingBottom: space.xl + insets.bottom },
+                        ]}
                     >
                         {children}
                     </View>

@@ -8,7 +8,8 @@ export const pay = {
     outstanding: "Outstanding balance",
     aboveDue: "The extra {{amount}} goes to your coming EMIs.",
     belowDue: "{{amount}} will still be due after this payment.",
-    closingEarly: "This includes all future interest. To close early, raise a closure request for a quote first.",
+    closingEarly:
+        "This includes all future interest. To close early, raise a closure request for a quote first.",
     offline: "You are offline. Connect to the internet to pay.",
     otherWays: "Call {{helpline}} for other ways to pay.",
     nothingToPay: "Nothing to pay",
@@ -20,7 +21,8 @@ export const pay = {
         to: "Paying",
         left: "Outstanding after this",
         proceed: "Continue to payment",
-        duplicate: "An earlier payment on this loan is still pending. If you pay again and both go through, you will be charged twice.",
+        duplicate:
+            "An earlier payment on this loan is still pending. If you pay again and both go through, you will be charged twice.",
         seePending: "See pending payment",
         payAgain: "Pay again anyway",
         paying: "Finish on the payment page, then come back here.",
@@ -33,8 +35,10 @@ export const pay = {
         pending: "Payment pending",
         failed: "Payment failed",
         successNote: "Thank you. Your loan has been updated.",
-        pendingNote: "We are waiting for the bank to confirm. If money has left your account, do not pay again. You can leave this screen and check Payment History later.",
-        failedNote: "Nothing was paid towards your loan. If money has left your account and does not come back, tell us.",
+        pendingNote:
+            "We are waiting for the bank to confirm. If money has left your account, do not pay again. You can leave this screen and check Payment History later.",
+        failedNote:
+            "Nothing was paid towards your loan. If money has left your account and does not come back, tell us.",
         credit: "{{amount}} was more than you owed, and is held as a credit on this loan.",
         viewReceipt: "View receipt",
         retry: "Retry",
