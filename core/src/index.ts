@@ -19,3 +19,5 @@ export * from "./schedule";
 export * from "./signIn";
 export * from "./standing";
 export * from "./statement";
+export * from "./applying";
+export * from "./referring";

@@ -1,6 +1,7 @@
 import etag from "@fastify/etag";
 import Fastify, { LogController } from "fastify";
 import { serializerCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import { applicationRoutes } from "./applications/routes";
 import { authRoutes } from "./auth/routes";
 import { customerRoutes } from "./customers/routes";
 import { requireSessions } from "./http/access";
@@ -13,16 +14,19 @@ import { serveWebApp } from "./http/webApp";
 import { lenderRoutes } from "./lender/routes";
 import { loanRoutes } from "./loans/routes";
 import { gatewayCallbackRoutes, paymentRoutes } from "./payments/routes";
+import { referralRoutes } from "./referrals/routes";
 import type { Services } from "./services";
 
 const JSON_BODY_LIMIT_BYTES = 32 * 1024;
 
 const FEATURES = [
+    applicationRoutes,
     authRoutes,
     customerRoutes,
     healthRoutes,
     lenderRoutes,
     loanRoutes,
+    referralRoutes,
     paymentRoutes,
     gatewayCallbackRoutes,
 ];

@@ -7,3 +7,5 @@ export * from "./lender";
 export * from "./loans";
 export * from "./requests";
 export * from "./payments";
+export * from "./applications";
+export * from "./referrals";

@@ -4,7 +4,7 @@ import type { z } from "zod";
 import type { Database } from "../db/connection";
 import { asCustomer } from "../db/scope";
 import type { Viewer } from "../http/access";
-import { found, invalidInput, refusal } from "../http/errors";
+import { ApiError, found, invalidInput, refusal } from "../http/errors";
 
 const LENDER_SUPPLIED = ["fullName", "pinCode", "state"] as const;
 
@@ -44,6 +44,13 @@ export function updateProfile(
             .returningAll()
             .executeTakeFirstOrThrow();
     });
+}
+
+/** For what only a customer with a profile may create. Their other such calls wait their turn. */
+export async function lockProfile(trx: Database, viewer: Viewer): Promise<Customer> {
+    const customer = found(await own(trx, viewer).forNoKeyUpdate().executeTakeFirst());
+    if (customer.fullName === null) throw new ApiError(422, "profileRequired");
+    return customer;
 }
 
 function own(db: Database, viewer: Viewer) {
