@@ -15,7 +15,7 @@ import {
     checkReminderPermission,
     clearReminders,
     remindersAllowed,
-    scheduleReminders,
+    replaceReminders,
 } from "./scheduler";
 
 // A schedule only adds the dates beyond a loan's own dues, and those seldom change.
@@ -81,7 +81,7 @@ function PlannedReminders({ loans, syncedAt }: PlannedRemindersProps) {
             });
             return { at, loanId, title, body };
         });
-        void scheduleReminders(plan, t("pay.reminders.label"));
+        void replaceReminders(plan, t("pay.reminders.label"));
     }, [loans, schedules, syncedAt, t, dates]);
 
     return null;

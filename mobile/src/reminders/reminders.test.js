@@ -15,7 +15,7 @@ import { centre } from "../../test/notifications";
 import { press, unlock } from "../../test/signIn";
 import { navigationRef } from "../navigation/routes";
 import { signOut } from "../session/signOut";
-import { clearReminders, scheduleReminders } from "./scheduler";
+import { clearReminders, replaceReminders } from "./scheduler";
 
 let mockPlatform;
 
@@ -79,6 +79,7 @@ describe.each(["android", "ios"])("on %s", (platform) => {
         expect(centre.waiting[0].at).toBe("2027-02-02T03:30:00.000Z");
 
         await act(signOut);
+        await screen.findByText(/1800 000 0000/);
         expect(centre.waiting).toEqual([]);
     });
 
@@ -143,7 +144,7 @@ test("a logout in the middle of a rebuild leaves nothing behind", async () => {
     let cleared;
     centre.beforeScheduling = () => void (cleared ??= clearReminders());
     const reminder = { at: new Date(), title: "", body: "", loanId: loan.id };
-    await scheduleReminders([reminder, reminder, reminder], "Reminders");
+    await replaceReminders([reminder, reminder, reminder], "Reminders");
     await cleared;
     delete centre.beforeScheduling;
     expect(centre.waiting).toEqual([]);

@@ -23,7 +23,7 @@ function inTurn(change: () => Promise<void> | undefined): Promise<void> {
     return done;
 }
 
-export function scheduleReminders(plan: ScheduledReminder[], name: string): Promise<void> {
+export function replaceReminders(plan: ScheduledReminder[], name: string): Promise<void> {
     newestPlan = plan;
     return inTurn(() => (plan === newestPlan ? reminderDevice?.replaceAll(plan, name) : undefined));
 }

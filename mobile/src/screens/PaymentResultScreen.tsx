@@ -42,6 +42,15 @@ export default function PaymentResultScreen({ navigation, route }: StackProps<"P
 
     const tray = payment && (
         <>
+            {order && unopened ? <Notice tone="warning" message={t("pay.sheet.unopened")} /> : null}
+            {order ? (
+                <Button
+                    label={t("pay.openPage")}
+                    variant="secondary"
+                    disabled={!canWrite}
+                    onPress={handleReopen}
+                />
+            ) : null}
             {payment.state === "failed" ? (
                 <Button
                     label={t("pay.result.retry")}
@@ -67,17 +76,6 @@ export default function PaymentResultScreen({ navigation, route }: StackProps<"P
                 {(shown) => (
                     <>
                         <Verdict payment={shown} />
-                        {order && unopened ? (
-                            <Notice tone="warning" message={t("pay.sheet.unopened")} />
-                        ) : null}
-                        {order ? (
-                            <Button
-                                label={t("pay.openPage")}
-                                variant="secondary"
-                                disabled={!canWrite}
-                                onPress={handleReopen}
-                            />
-                        ) : null}
                         <Button
                             label={t(`pay.result.${shown.receiptNo ? "viewReceipt" : "details"}`)}
                             variant={shown.receiptNo ? "secondary" : "text"}

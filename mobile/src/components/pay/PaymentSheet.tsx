@@ -1,4 +1,5 @@
 import { formatRupees, maskAccountNo, type Loan } from "@loan-account/core";
+import { useIsFocused } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
@@ -35,6 +36,8 @@ export function PaymentSheet({ loan, checkout, onSeePending }: PaymentSheetProps
     const { t } = useTranslation();
     const lender = useLender().data;
     const canWrite = useCanWrite();
+    // A tapped reminder can open another screen above this one.
+    const isFocused = useIsFocused();
     const { amount, step, error, proceed, close } = checkout;
 
     // Fetched while the amount is typed. If that fails, opening the sheet tries again.
@@ -49,7 +52,7 @@ export function PaymentSheet({ loan, checkout, onSeePending }: PaymentSheetProps
         unopened: t("pay.openPage"),
     };
     return (
-        <Overlay visible label={title} onClose={close}>
+        <Overlay visible={isFocused} label={title} onClose={close}>
             <SlidingSheet onDraggedAway={step === "ordering" ? undefined : close}>
                 <View style={styles.header}>
                     <AppText role="heading" aria-level={2} variant="heading" style={layout.fill}>
@@ -75,10 +78,7 @@ export function PaymentSheet({ loan, checkout, onSeePending }: PaymentSheetProps
                 )}
                 {error && canWrite ? <Notice tone="danger" message={errorText(t, error)} /> : null}
                 <OfflineNotice message={t("pay.offline")} />
-                <View style={layout.tightStack}>
-                    {step === "duplicate" ? (
-                        <Button label={t("pay.sheet.seePending")} onPress={onSeePending} />
-                    ) : null}
+                <View style={layout.stack}>
                     {step === "paying" ? (
                         <Button label={t("pay.sheet.check")} variant="secondary" onPress={close} />
                     ) : (
@@ -90,6 +90,10 @@ export function PaymentSheet({ loan, checkout, onSeePending }: PaymentSheetProps
                             onPress={proceed}
                         />
                     )}
+                    {/* Last, so that a double tap on Continue cannot confirm a second payment. */}
+                    {step === "duplicate" ? (
+                        <Button label={t("pay.sheet.seePending")} onPress={onSeePending} />
+                    ) : null}
                 </View>
             </SlidingSheet>
         </Overlay>
