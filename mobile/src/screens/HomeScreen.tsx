@@ -1,5 +1,130 @@
-import { Text } from "react-native";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import HandCoins from "lucide-react-native/icons/hand-coins";
+import { useCallback, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
 
-export default function HomeScreen() {
-    return <Text role="heading">Home</Text>;
+import { useRefreshOnFocus } from "../api";
+import { useCustomer } from "../api/customer";
+import { useLoans } from "../api/loans";
+import { useLoansSavedForOffline } from "../api/useLoansSavedForOffline";
+import { Button } from "../components/Button";
+import { Card } from "../components/Card";
+import { EmptyState } from "../components/EmptyState";
+import { LoanCard } from "../components/loans/LoanCard";
+import { LoanChooser } from "../components/loans/LoanChooser";
+import { PortfolioHero } from "../components/loans/PortfolioHero";
+import { QueryPlaceholder, SavedDataNotice } from "../components/QueryView";
+import { RowGap } from "../components/RowGap";
+import { SectionHeading } from "../components/SectionHeading";
+import { TabFrame } from "../components/TabFrame";
+import type { TabProps } from "../navigation/routes";
+import { useToday } from "../session";
+import { portfolioOn, type LoanToday } from "../utils/portfolio";
+
+const FOLD = "fold";
+type HomeRow = LoanToday | typeof FOLD;
+
+const keyOf = (row: HomeRow) => (row === FOLD ? FOLD : row.loan.id);
+
+export default function HomeScreen({ navigation }: TabProps<"Home">) {
+    const { t } = useTranslation();
+    const today = useToday();
+    const customer = useCustomer().data;
+    const query = useLoans();
+    useRefreshOnFocus(query.refetch);
+    useLoansSavedForOffline(query);
+    const [unfolded, setUnfolded] = useState(false);
+    const [choosing, setChoosing] = useState(false);
+
+    const loans = query.data;
+    const portfolio = useMemo(() => portfolioOn(loans ?? [], today), [loans, today]);
+    const { open, ended, toPay } = portfolio;
+    const folds = open.length > 0 && ended.length > 0;
+    const rows: HomeRow[] = folds
+        ? [...open, FOLD, ...(unfolded ? ended : [])]
+        : [...open, ...ended];
+
+    const handleOpen = useCallback(
+        (loanId: string) => navigation.navigate("LoanDetail", { loanId }),
+        [navigation],
+    );
+    const handlePay = useCallback(
+        (loanId: string) => {
+            setChoosing(false);
+            navigation.navigate("PayEmi", { loanId });
+        },
+        [navigation],
+    );
+    const handlePayPressing = () => {
+        const [first, second] = toPay;
+        if (second) setChoosing(true);
+        else if (first) handlePay(first.loan.id);
+    };
+
+    const renderRow = ({ item }: { item: HomeRow }) =>
+        item === FOLD ? (
+            <Button
+                variant="text"
+                icon={unfolded ? ChevronUp : ChevronDown}
+                label={t(unfolded ? "loans.home.hideClosed" : "loans.home.showClosed", {
+                    count: ended.length,
+                })}
+                onPress={() => setUnfolded(!unfolded)}
+            />
+        ) : (
+            <LoanCard entry={item} onOpen={handleOpen} onPay={handlePay} />
+        );
+
+    return (
+        <TabFrame
+            eyebrow={t("loans.home.welcome")}
+            title={customer?.fullName ?? t("common.tabs.Home")}
+            onRefresh={query.refetch}
+            list={{
+                data: rows,
+                keyExtractor: keyOf,
+                renderItem: renderRow,
+                ItemSeparatorComponent: RowGap,
+                initialNumToRender: 3,
+                windowSize: 5,
+            }}
+        >
+            <SavedDataNotice query={query} />
+            {loans ? null : (
+                <Card>
+                    <QueryPlaceholder query={query} />
+                </Card>
+            )}
+            {loans?.length === 0 ? (
+                <Card>
+                    <EmptyState
+                        icon={HandCoins}
+                        title={t("loans.home.noLoans")}
+                        message={t("loans.home.noLoansHelp")}
+                        action={{
+                            label: t("loans.home.apply"),
+                            onPress: () => navigation.navigate("Apply"),
+                        }}
+                    />
+                </Card>
+            ) : null}
+            {rows.length > 0 ? (
+                <>
+                    <PortfolioHero portfolio={portfolio} onPay={handlePayPressing} />
+                    <SectionHeading
+                        title={t("loans.home.yourLoans")}
+                        aside={t("loans.home.running", { count: open.length })}
+                    />
+                </>
+            ) : null}
+            {choosing ? (
+                <LoanChooser
+                    entries={toPay}
+                    onChoose={handlePay}
+                    onClose={() => setChoosing(false)}
+                />
+            ) : null}
+        </TabFrame>
+    );
 }

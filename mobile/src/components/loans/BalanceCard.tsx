@@ -1,0 +1,80 @@
+import { maskAccountNo } from "@loan-account/core";
+import { setStringAsync } from "expo-clipboard";
+import Copy from "lucide-react-native/icons/copy";
+import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { layout } from "../../styles";
+import { onGradient, space } from "../../theme";
+import type { LoanToday } from "../../utils/portfolio";
+import { AppText } from "../AppText";
+import { BigAmount } from "../BigAmount";
+import { GradientCard } from "../GradientCard";
+import { IconButton } from "../IconButton";
+import { useToast } from "../Toast";
+import { LoanStatusPill } from "./LoanStatusPill";
+import { useLoanWords } from "./useLoanWords";
+
+export function BalanceCard({ loan, standing }: LoanToday) {
+    const { t } = useTranslation();
+    const toast = useToast();
+    const words = useLoanWords();
+    const [revealed, setRevealed] = useState(false);
+
+    const handleCopy = async () => {
+        const copied = await setStringAsync(loan.accountNo).catch(() => false);
+        if (!copied) setRevealed(true);
+        toast(t(copied ? "loans.detail.copied" : "loans.detail.notCopied"));
+    };
+
+    return (
+        <GradientCard variant="dark" style={styles.card} testID="balance">
+            <View style={layout.tightStack}>
+                <View style={layout.spread}>
+                    <AppText variant="label" color="muted">
+                        {t("loans.outstanding")}
+                    </AppText>
+                    <LoanStatusPill status={standing.status} />
+                </View>
+                <BigAmount paise={loan.outstanding} testID="outstanding" />
+                <AppText color="muted">{words.sentence({ loan, standing })}</AppText>
+            </View>
+            <View style={styles.account}>
+                <View style={layout.fill}>
+                    <AppText variant="caption">{t("loans.detail.accountNo")}</AppText>
+                    <AppText variant="strong" selectable={revealed} style={styles.number}>
+                        {revealed ? loan.accountNo : maskAccountNo(loan.accountNo)}
+                    </AppText>
+                </View>
+                <View style={styles.buttons}>
+                    <IconButton
+                        icon={revealed ? EyeOff : Eye}
+                        label={t(revealed ? "loans.detail.hideNumber" : "loans.detail.showNumber")}
+                        onPress={() => setRevealed(!revealed)}
+                    />
+                    <IconButton
+                        icon={Copy}
+                        label={t("loans.detail.copyNumber")}
+                        onPress={handleCopy}
+                    />
+                </View>
+            </View>
+        </GradientCard>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { paddingBottom: space.lg },
+    account: {
+        flexDirection: "row",
+        alignItems: "center",
+        paddingTop: space.md,
+        borderTopWidth: 1,
+        borderColor: onGradient.line,
+    },
+    number: { letterSpacing: 0.6 },
+    buttons: { flexDirection: "row", marginRight: -space.md },
+});

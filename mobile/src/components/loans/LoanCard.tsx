@@ -1,0 +1,114 @@
+import { canPay, formatRupees, isOpenLoan } from "@loan-account/core";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { useCanWrite } from "../../session";
+import { layout } from "../../styles";
+import { space, useStyles, type Theme } from "../../theme";
+import { loanTotals } from "../../utils/loanTotals";
+import type { LoanToday } from "../../utils/portfolio";
+import { AppText } from "../AppText";
+import { Button } from "../Button";
+import { Card } from "../Card";
+import { PRODUCT_ICONS } from "../ProductIcon";
+import { ProgressBar } from "../ProgressBar";
+import { RowSummary } from "../RowSummary";
+import { LoanStatusPill } from "./LoanStatusPill";
+import { useLoanName } from "./useLoanName";
+import { useLoanWords } from "./useLoanWords";
+
+interface LoanCardProps {
+    entry: LoanToday;
+    onOpen: (loanId: string) => void;
+    onPay: (loanId: string) => void;
+}
+
+export const LoanCard = memo(function LoanCard({ entry, onOpen, onPay }: LoanCardProps) {
+    const { t } = useTranslation();
+    const styles = useStyles(makeStyles);
+    const words = useLoanWords();
+    const canWrite = useCanWrite();
+    const { loan, standing } = entry;
+    const name = useLoanName()(loan);
+    const open = isOpenLoan(loan);
+    const late = standing.status === "overdue";
+    const asksNow = canPay(loan) && standing.overdue + standing.dueSoon > 0;
+    const progress = t("loans.emisPaidOf", {
+        paid: loan.instalmentsPaid,
+        count: loan.instalmentCount,
+    });
+    const sentence = (
+        <AppText
+            variant="small"
+            color={late ? "danger" : open ? "text" : "muted"}
+            style={[styles.sentence, asksNow && styles.pressing]}
+        >
+            {words.sentence(entry)}
+        </AppText>
+    );
+
+    return (
+        <Card style={styles.card} testID="loan-card">
+            <Pressable
+                role="button"
+                onPress={() => onOpen(loan.id)}
+                style={({ pressed }) => [styles.summary, pressed && layout.pressed]}
+            >
+                <RowSummary
+                    icon={PRODUCT_ICONS[loan.product]}
+                    tone={late ? "danger" : open ? "primary" : "neutral"}
+                    chevron
+                    {...name}
+                />
+                {open ? (
+                    <View style={styles.balance}>
+                        <View style={layout.spread}>
+                            <AppText variant="section">{formatRupees(loan.outstanding)}</AppText>
+                            <View>
+                                <LoanStatusPill status={standing.status} />
+                            </View>
+                        </View>
+                        <ProgressBar value={loanTotals(loan).repaidShare} label={progress} />
+                        <View style={layout.spread}>
+                            <AppText variant="caption">{t("loans.outstanding")}</AppText>
+                            <AppText variant="caption">{progress}</AppText>
+                        </View>
+                    </View>
+                ) : null}
+                {asksNow ? null : (
+                    <View style={[layout.spread, styles.divided]}>
+                        {sentence}
+                        {open ? null : <LoanStatusPill status={standing.status} />}
+                    </View>
+                )}
+            </Pressable>
+            {asksNow ? (
+                <View style={[layout.spread, styles.divided, styles.footer]}>
+                    {sentence}
+                    <Button
+                        compact
+                        variant={late ? "primary" : "secondary"}
+                        label={t("loans.home.pay")}
+                        aria-label={t("loans.home.payLoan", { loan: name.details })}
+                        disabled={!canWrite}
+                        onPress={() => onPay(loan.id)}
+                        style={styles.pay}
+                    />
+                </View>
+            ) : null}
+        </Card>
+    );
+});
+
+const makeStyles = ({ colors }: Theme) =>
+    StyleSheet.create({
+        card: { padding: 0, gap: 0 },
+        summary: { padding: space.lg, paddingBottom: space.md, gap: space.md },
+        balance: { gap: 6 },
+        divided: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.border },
+        footer: { marginHorizontal: space.lg, paddingBottom: space.md },
+        sentence: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+        pressing: { fontWeight: "600" },
+        pay: { minWidth: 80 },
+    });

@@ -1,0 +1,39 @@
+import { formatRupees, type LoanEvent } from "@loan-account/core";
+import { useTranslation } from "react-i18next";
+
+import { useDates } from "../../i18n/dates";
+import type { Tone } from "../../theme";
+import { Card } from "../Card";
+import { SectionHeading } from "../SectionHeading";
+import { Timeline, type TimelineStep } from "../Timeline";
+
+const TONES: Record<LoanEvent["kind"], Tone> = {
+    disbursed: "primary",
+    rescheduled: "warning",
+    paymentReturned: "danger",
+    closed: "success",
+    foreclosed: "success",
+    reopened: "warning",
+};
+
+interface LoanHistoryProps {
+    events: LoanEvent[];
+}
+
+export function LoanHistory({ events }: LoanHistoryProps) {
+    const { t } = useTranslation();
+    const dates = useDates();
+    const steps = events.map(({ kind, on, amount }): TimelineStep => ({
+        title: t(`loans.history.${kind}`),
+        date: [dates.long(on), amount && formatRupees(amount)].filter(Boolean).join(" · "),
+        tone: TONES[kind],
+    }));
+    return (
+        <>
+            <SectionHeading title={t("loans.history.title")} />
+            <Card>
+                <Timeline steps={steps} testID="loan-history" />
+            </Card>
+        </>
+    );
+}

@@ -1,0 +1,47 @@
+import { formatRupees } from "@loan-account/core";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import HandCoins from "lucide-react-native/icons/hand-coins";
+import Wallet from "lucide-react-native/icons/wallet";
+import { useTranslation } from "react-i18next";
+
+import { useDates } from "../../i18n/dates";
+import { loanTotals } from "../../utils/loanTotals";
+import type { LoanToday } from "../../utils/portfolio";
+import { Tile, TileRow } from "../Tile";
+
+export function LoanTiles({ loan, standing: { nextEmi } }: LoanToday) {
+    const { t } = useTranslation();
+    const dates = useDates();
+    return (
+        <TileRow>
+            <Tile
+                icon={Wallet}
+                label={t("loans.detail.paidSoFar")}
+                value={formatRupees(loanTotals(loan).received)}
+                note={t("loans.emisPaidOf", {
+                    paid: loan.instalmentsPaid,
+                    count: loan.instalmentCount,
+                })}
+                testID="paid-so-far"
+            />
+            {nextEmi ? (
+                <Tile
+                    tint="amber"
+                    icon={CalendarClock}
+                    label={t("loans.detail.nextEmi")}
+                    value={formatRupees(nextEmi.amount)}
+                    note={t("loans.detail.dueOn", { date: dates.short(nextEmi.dueDate) })}
+                    testID="next-emi"
+                />
+            ) : (
+                <Tile
+                    tint="amber"
+                    icon={HandCoins}
+                    label={t("loans.detail.sanctioned")}
+                    value={formatRupees(loan.sanctionedAmount)}
+                    note={dates.short(loan.disbursedOn)}
+                />
+            )}
+        </TileRow>
+    );
+}

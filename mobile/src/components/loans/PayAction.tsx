@@ -1,0 +1,37 @@
+import { canPay, formatRupees, type Loan } from "@loan-account/core";
+import { useTranslation } from "react-i18next";
+
+import { useCanWrite } from "../../session";
+import { AppText } from "../AppText";
+import { Button } from "../Button";
+
+interface PayActionProps {
+    /** An open loan. */
+    loan: Loan;
+    onPay: () => void;
+    onAskToClose: () => void;
+}
+
+/** Pay EMI or, with less left than can be paid, a closure request. */
+export function PayAction({ loan, onPay, onAskToClose }: PayActionProps) {
+    const { t } = useTranslation();
+    const canWrite = useCanWrite();
+    const payable = canPay(loan);
+    const reason = payable
+        ? !canWrite && t("loans.connectToPay")
+        : t("loans.detail.tooLittleToPay", { amount: formatRupees(loan.outstanding) });
+    return (
+        <>
+            {reason ? (
+                <AppText variant="small" align="center">
+                    {reason}
+                </AppText>
+            ) : null}
+            {payable ? (
+                <Button label={t("loans.detail.payEmi")} disabled={!canWrite} onPress={onPay} />
+            ) : (
+                <Button label={t("loans.detail.askToClose")} onPress={onAskToClose} />
+            )}
+        </>
+    );
+}

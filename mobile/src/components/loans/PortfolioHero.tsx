@@ -1,0 +1,105 @@
+import { formatRupees } from "@loan-account/core";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useCanWrite } from "../../session";
+import { layout } from "../../styles";
+import { onGradient, space } from "../../theme";
+import type { Portfolio } from "../../utils/portfolio";
+import { AppText } from "../AppText";
+import { BigAmount } from "../BigAmount";
+import { Button } from "../Button";
+import { FigureRow } from "../FigureRow";
+import { GradientCard } from "../GradientCard";
+import { StatusPill } from "../StatusPill";
+import { useLoanWords } from "./useLoanWords";
+
+interface PortfolioHeroProps {
+    portfolio: Portfolio;
+    onPay: () => void;
+}
+
+/** What to pay and by when, across all loans. */
+export function PortfolioHero({ portfolio, onPay }: PortfolioHeroProps) {
+    const { t } = useTranslation();
+    const words = useLoanWords();
+    const canWrite = useCanWrite();
+    const { urgency, nextDate, overdueSince, overdueCount } = portfolio;
+
+    if (portfolio.open.length === 0) {
+        return (
+            <GradientCard testID="portfolio">
+                <AppText variant="heading">{t("loans.home.nothingToPay")}</AppText>
+                <AppText color="muted">{t("loans.home.allClosed")}</AppText>
+            </GradientCard>
+        );
+    }
+
+    const figures = {
+        overdue: formatRupees(portfolio.overdue),
+        dueSoon: formatRupees(portfolio.dueSoon),
+        next: nextDate && words.shortDate(nextDate),
+        total: formatRupees(portfolio.outstanding),
+    };
+    const others = (["overdue", "dueSoon", "next", "total"] as const).flatMap((name) => {
+        const value = figures[name];
+        return value && name !== urgency ? [{ label: t(`loans.home.figure.${name}`), value }] : [];
+    });
+
+    return (
+        <GradientCard testID="portfolio">
+            <View>
+                <View style={layout.spread}>
+                    <AppText variant="label" color="muted">
+                        {t(`loans.home.lead.${urgency}`)}
+                    </AppText>
+                    {overdueSince ? (
+                        <StatusPill
+                            tone="danger"
+                            label={t("loans.emis", { count: overdueCount })}
+                        />
+                    ) : (
+                        nextDate && <StatusPill label={words.dueIn(nextDate)} />
+                    )}
+                </View>
+                <BigAmount paise={portfolio.pressing} size={40} />
+                <AppText color="muted">
+                    {overdueSince
+                        ? t("loans.home.unpaidSince", { date: words.date(overdueSince) })
+                        : nextDate &&
+                          t(
+                              portfolio.toPay.length > 1
+                                  ? "loans.home.firstBy"
+                                  : "loans.home.payBy",
+                              {
+                                  date: words.date(nextDate),
+                              },
+                          )}
+                </AppText>
+            </View>
+            <View style={styles.figures}>
+                <FigureRow figures={others} />
+            </View>
+            {portfolio.toPay.length > 0 ? (
+                <View style={styles.action}>
+                    <Button
+                        compact
+                        label={t("loans.home.payNow")}
+                        disabled={!canWrite}
+                        onPress={onPay}
+                    />
+                    {canWrite ? null : (
+                        <AppText variant="small" align="center">
+                            {t("loans.connectToPay")}
+                        </AppText>
+                    )}
+                </View>
+            ) : null}
+        </GradientCard>
+    );
+}
+
+const styles = StyleSheet.create({
+    figures: { paddingTop: space.md, borderTopWidth: 1, borderColor: onGradient.line },
+    action: { gap: space.sm, paddingTop: space.xs },
+});
