@@ -1,0 +1,113 @@
+import { BOOKED_LOAN_LIMITS, parseMobile, parseRupees, plainDigits } from "@loan-account/core";
+import { nameField, pinCodeField, textField } from "@loan-account/core/schemas";
+import type { z } from "zod";
+
+/** Why a cell cannot be read: the rest of a sentence that starts with the cell. */
+export class Unreadable {
+    constructor(readonly cause: string) {}
+}
+
+/** Takes a trimmed cell that is not empty. */
+export type CellReader<T> = (text: string) => T | Unreadable;
+
+const MAX_PAISE = 1_000_000_000_000;
+
+export const ROUNDED_NUMBER = /^\d+([.,]\d+)?E\+\d+$/i;
+const ROUNDED = new Unreadable(
+    "was rounded by a spreadsheet and has lost digits; export the column as text",
+);
+
+/** Drops what keeps digits as text in a spreadsheet: `'0012` or `="0012"`. */
+export function unwrapped(text: string): string {
+    if (text[0] === "'") return text.slice(1).trim();
+    return text[0] === "=" ? text.replace(/^="\s*(.*?)\s*"$/, "$1") : text;
+}
+
+export function identifier(maxLength: number): CellReader<string> {
+    return (cell) => {
+        const text = cell.replace(/\p{Cf}/gu, "");
+        if (ROUNDED_NUMBER.test(text)) return ROUNDED;
+        if (text.length > maxLength) return new Unreadable(`is over ${maxLength} characters`);
+        if (/^#[A-Z#/0]+[!?]?$/.test(text)) return new Unreadable("is a spreadsheet's error");
+        const legible = /[\p{L}\d]/u.test(text) && !/\p{Cc}/u.test(text);
+        return legible ? text : new Unreadable("is not a line of text with a letter or digit");
+    };
+}
+
+/** The same for `0012`, which a spreadsheet saves as `12`, and for upper and lower case. */
+export function likeness(identifier: string): string {
+    return identifier.toUpperCase().replace(/^0+(?=\d+$)/, "");
+}
+
+export function rupeeAmount(leastPaise: 0 | 1): CellReader<number> {
+    return (text) => {
+        const paise = plainPaise(text) ?? accountingPaise(text);
+        if (paise === null) {
+            return new Unreadable(
+                /^[-−(]|-\d/.test(text)
+                    ? "is negative"
+                    : "is not an amount in rupees with at most two decimals, such as 1,23,456.50",
+            );
+        }
+        if (paise < leastPaise) return new Unreadable("is not above zero");
+        return paise > MAX_PAISE ? new Unreadable("is over ₹1,000 crore") : paise;
+    };
+}
+
+// Nearly every cell is this plain, and parseRupees would take most of a big import's reading time.
+function plainPaise(text: string): number | null {
+    if (/^\d{1,13}$/.test(text)) return Number(text) * 100;
+    return /^\d{1,13}\.\d\d$/.test(text) ? Number(text.slice(0, -3) + text.slice(-2)) : null;
+}
+
+// The accounting format writes zero as a dash.
+function accountingPaise(text: string): number | null {
+    if (/^₹?\s*-$/.test(text)) return 0;
+    return parseRupees(text.replace(/^\+|\s*(₹|INR)$/i, "").replace(/^\.(?=\d)/, "0."));
+}
+
+export function wholeNumber(most: number): CellReader<number> {
+    return (text) => {
+        const number = Number(
+            /^\d+$/.test(text) ? text : /^(\d+)(\.0+)?\s*(months?)?$/i.exec(plainDigits(text))?.[1],
+        );
+        return number >= 1 && number <= most
+            ? number
+            : new Unreadable(`is not a whole number from 1 to ${most}`);
+    };
+}
+
+export const readRate: CellReader<number> = (text) => {
+    const { maxRatePct, rateDecimals } = BOOKED_LOAN_LIMITS;
+    const [, whole, decimals = ""] =
+        /^(\d{1,3})(?:\.(\d*?)0*)?\s*%?\s*(?:p\.?a\.?)?$/i.exec(plainDigits(text)) ?? [];
+    const rate = Number(`${whole}.${decimals}`);
+    return rate <= maxRatePct && decimals.length <= rateDecimals
+        ? rate
+        : new Unreadable(
+              `is not a rate from 0 to ${maxRatePct}% with at most ${rateDecimals} decimals, such as 12.5`,
+          );
+};
+
+// A number column that held a blank is often saved with ".0" after every value.
+const withoutPointZero = (text: string) => text.replace(/(?<=\d{6})\.0{1,2}$/, "");
+
+export const readMobile: CellReader<string> = (text) =>
+    ROUNDED_NUMBER.test(text)
+        ? ROUNDED
+        : (parseMobile(withoutPointZero(text)) ??
+          new Unreadable("is not a mobile number of 10 digits starting with 6-9"));
+
+function field<T>(schema: z.ZodType<T>, cause: string): CellReader<T> {
+    return (text) => schema.safeParse(text).data ?? new Unreadable(cause);
+}
+
+const pinCode = field(pinCodeField, "is not a PIN code of 6 digits");
+export const readPinCode: CellReader<string> = (text) => pinCode(withoutPointZero(text));
+
+export const readName = field(nameField, "is not a name of up to 100 characters");
+
+export function freeText(maxLength: number): CellReader<string> {
+    const schema = textField(maxLength).overwrite((text) => text.replace(/\s+/g, " "));
+    return field(schema, `is not text of up to ${maxLength} characters`);
+}

@@ -1,0 +1,93 @@
+import { INDIAN_STATES, PRODUCTS, type IndianState, type Product } from "@loan-account/core";
+import { Unreadable, type CellReader } from "./cells";
+
+/** A name without its case, spacing and punctuation. */
+export function squashed(name: string): string {
+    return name
+        .toLowerCase()
+        .replaceAll("&", "and")
+        .replace(/[^\p{L}\d]/gu, "");
+}
+
+/** Reads each value by its own name, or by one of its other names, which are comma-separated. */
+function oneOf<T extends string>(otherNames: Record<T, string>, cause: string): CellReader<T> {
+    const values = new Map<string, T>();
+    for (const value of Object.keys(otherNames) as T[]) {
+        const names = [value, ...otherNames[value].split(",")].filter(Boolean);
+        for (const name of names) values.set(squashed(name), value);
+    }
+    return (text) => values.get(squashed(text)) ?? new Unreadable(cause);
+}
+
+const product = oneOf<Product>(
+    {
+        commercialVehicle: "CV, commercial vehicles",
+        car: "",
+        tractor: "",
+        constructionEquipment: "CE",
+        securedBusiness: "SBL",
+        homeRenovation: "home renovation mortgage",
+    },
+    `is not one of ${PRODUCTS.join(", ")}`,
+);
+export const readProduct: CellReader<Product> = (text) => product(text.replace(/loans?$/i, ""));
+
+// ISO 3166 and number-plate codes, and former names.
+const STATE_NAMES: Record<IndianState, string> = {
+    "Andaman and Nicobar Islands": "AN, Andaman and Nicobar",
+    "Andhra Pradesh": "AP",
+    "Arunachal Pradesh": "AR",
+    Assam: "AS",
+    Bihar: "BR",
+    Chandigarh: "CH",
+    Chhattisgarh: "CG, CT, Chattisgarh, Chhatisgarh",
+    "Dadra and Nagar Haveli and Daman and Diu": "DH, DN, DD, Dadra and Nagar Haveli, Daman and Diu",
+    Delhi: "DL, New Delhi, NCT of Delhi",
+    Goa: "GA",
+    Gujarat: "GJ",
+    Haryana: "HR",
+    "Himachal Pradesh": "HP",
+    "Jammu and Kashmir": "JK, J&K",
+    Jharkhand: "JH",
+    Karnataka: "KA",
+    Kerala: "KL",
+    Ladakh: "LA",
+    Lakshadweep: "LD",
+    "Madhya Pradesh": "MP",
+    Maharashtra: "MH",
+    Manipur: "MN",
+    Meghalaya: "ML",
+    Mizoram: "MZ",
+    Nagaland: "NL",
+    Odisha: "OD, OR, Orissa",
+    Puducherry: "PY, Pondicherry",
+    Punjab: "PB",
+    Rajasthan: "RJ",
+    Sikkim: "SK",
+    "Tamil Nadu": "TN",
+    Telangana: "TS, TG",
+    Tripura: "TR",
+    "Uttar Pradesh": "UP",
+    Uttarakhand: "UK, UT, UA, Uttaranchal",
+    "West Bengal": "WB",
+};
+export const readState = oneOf(
+    STATE_NAMES,
+    `is not the name or two-letter code of one of the ${INDIAN_STATES.length} states and union territories`,
+);
+
+export type BookStatus = "active" | "closed" | "foreclosed";
+
+// Whether an open loan is overdue follows from its schedule, whatever the file calls it.
+export const readLoanStatus = oneOf<BookStatus>(
+    {
+        active: "overdue, open, live, current, regular, standard, delinquent, NPA",
+        closed: "",
+        foreclosed: "preclosed",
+    },
+    "is not active, overdue, closed or foreclosed",
+);
+
+/** Lenders have many words for a good payment, so only the words for a bad one are known. */
+export const readWhetherUnpaid: CellReader<boolean> = (text) =>
+    /bounc|revers|return|dishono|refund|fail|cancel|reject|pending|unpaid|uncleared/i.test(text);

@@ -1,0 +1,26 @@
+import { systemClock } from "../clock";
+import { asBackOffice } from "../db/scope";
+import type { Runner } from "./command";
+import { openBook } from "./connect";
+import { explained } from "./refusals";
+import { processTerminal } from "./terminal";
+
+/** Runs a job with this process's settings, terminal and exit status. */
+export const runJob: Runner = async (job) => {
+    const { env } = process;
+    // `npm run cli` moves to the project's root, and leaves the folder that it was typed in here.
+    const folder = (env.npm_lifecycle_event === "cli" && env.INIT_CWD) || process.cwd();
+    const db = await openBook(env);
+    try {
+        // Fails now, not after minutes of reading files.
+        await asBackOffice(db, systemClock.now(), (trx) =>
+            trx.selectFrom("loans").select("id").limit(0).execute(),
+        );
+        const clean = await job({ db, clock: systemClock, terminal: processTerminal(), folder });
+        if (clean === false) process.exitCode = 1;
+    } catch (error) {
+        throw explained(error);
+    } finally {
+        await db.destroy();
+    }
+};

@@ -1,0 +1,26 @@
+import { codeOf } from "../db/errors";
+import { UserError } from "../userError";
+
+/** Whether the database turned a write down: bad data, a constraint or one of its own rules. */
+export function isRefusal(error: unknown): error is Error {
+    return /^(22|23|P0001)/.test(codeOf(error) ?? "");
+}
+
+const NOT_SET_UP = "The database lacks this version's tables. Start the server on it once.";
+const UNREACHABLE = /^(08|28|3D|53|57P|ECONN|ENOTFOUND|EAI_|ETIMEDOUT|EHOSTUNREACH|EPIPE)/;
+
+/** Turns what the operator can mend into a plain message. Anything else is a bug, and stays as is. */
+export function explained(error: unknown): unknown {
+    if (!(error instanceof Error) || error instanceof UserError) return error;
+    const code = codeOf(error) ?? "";
+    if (["42P01", "42703"].includes(code) || /role "backoffice" does not exist/.test(error.message)) {
+        return new UserError(NOT_SET_UP);
+    }
+    if (code === "42501") {
+        return new UserError(`${error.message}. The login needs: GRANT backoffice TO its name.`);
+    }
+    if (UNREACHABLE.test(code) || /^Connection terminated|not queryable/.test(error.message)) {
+        return new UserError(`The database is not answering: ${error.message || code}`);
+    }
+    return isRefusal(error) ? new UserError(`The database refused: ${error.message}`) : error;
+}
