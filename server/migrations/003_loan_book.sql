@@ -22,6 +22,13 @@ create table loans (
     -- When the back office ended the loan. Null while the ledger alone decides the status.
     ended_by_lender_at timestamptz,
 
+    -- What the import last took from the lender's files. It acts on a difference from these, so a
+    -- rerun of an old file undoes nothing that was done since by other means.
+    imported_status text not null default 'active',
+    imported_closed_on date,
+    -- The first due date of a schedule that the import generated; null for the lender's own.
+    generated_from date,
+
     -- Written only by settle_loans.
     outstanding bigint not null default 0,
     principal_outstanding bigint not null default 0,
@@ -115,9 +122,10 @@ create policy staff on payments to backoffice using (true);
 create policy staff on loan_events to backoffice using (true);
 grant select on loans, instalments, payments, loan_events to backoffice;
 grant insert (id, customer_id, account_no, product, sanctioned_amount, rate_pct, tenure_months,
-        disbursed_on, asset_ref, status, closed_on),
+        disbursed_on, asset_ref, status, closed_on, imported_status, imported_closed_on,
+        generated_from),
     update (product, sanctioned_amount, rate_pct, tenure_months, disbursed_on, asset_ref, status,
-        closed_on)
+        closed_on, imported_status, imported_closed_on, generated_from)
     on loans to backoffice;
 grant insert (loan_id, seq, due_date, principal, interest),
     update (seq, due_date, principal, interest), delete

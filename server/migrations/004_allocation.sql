@@ -1,8 +1,11 @@
 -- Money that arrives after the back office ended a loan pays nothing off: it is a credit.
-create function arrived_after_end(payment payments, loan loans) returns boolean language sql immutable
-return loan.ended_by_lender_at is not null and (
-    payment.paid_on > loan.closed_on
-    or (payment.gateway_order_id is not null and payment.confirmed_at > loan.ended_by_lender_at));
+-- Its body is quoted, since a parsed one would stop later migrations from altering the two tables.
+create function arrived_after_end(payment payments, loan loans) returns boolean
+language sql immutable as $$
+    select loan.ended_by_lender_at is not null and (
+        payment.paid_on > loan.closed_on
+        or (payment.gateway_order_id is not null and payment.confirmed_at > loan.ended_by_lender_at))
+$$;
 
 -- How much of the stretch from start_at, of the given size, lies between low and high.
 create function overlap(start_at bigint, size bigint, low bigint, high bigint) returns bigint

@@ -1,4 +1,5 @@
 import { Command } from "commander";
+import { backOfficeCommand } from "./backoffice/command";
 import { codeOf } from "./db/errors";
 import { UserError } from "./userError";
 
@@ -9,6 +10,8 @@ program
     .command("demo")
     .description("run the API, the web app and the sandbox, with sample customers")
     .action(async () => (await import("./demo/command")).runDemo(process.env));
+
+program.addCommand(backOfficeCommand());
 
 try {
     await program.parseAsync();

@@ -13,7 +13,10 @@ const UNREACHABLE = /^(08|28|3D|53|57P|ECONN|ENOTFOUND|EAI_|ETIMEDOUT|EHOSTUNREA
 export function explained(error: unknown): unknown {
     if (!(error instanceof Error) || error instanceof UserError) return error;
     const code = codeOf(error) ?? "";
-    if (["42P01", "42703"].includes(code) || /role "backoffice" does not exist/.test(error.message)) {
+    if (
+        ["42P01", "42703"].includes(code) ||
+        /role "backoffice" does not exist/.test(error.message)
+    ) {
         return new UserError(NOT_SET_UP);
     }
     if (code === "42501") {

@@ -77,7 +77,9 @@ function planLoan(
     refuse: Refuse,
 ): Changes | undefined {
     const [row] = dossier.loans;
-    const terms = row ? termsOf({ ...row, assetRef: row.assetRef ?? known?.assetRef ?? null }) : known;
+    const terms = row
+        ? termsOf({ ...row, assetRef: row.assetRef ?? known?.assetRef ?? null })
+        : known;
     if (!terms) {
         for (const file of ["schedules", "payments"] as const) {
             const [first] = dossier[file];

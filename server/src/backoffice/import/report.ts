@@ -100,7 +100,12 @@ export class Report {
     }
 
     private countPayments(fate: Fate<"Payments">, rows: PaymentRow[]): void {
-        this.count("Payments", fate, rows.length, sumPaise(rows, (row) => row.amount));
+        this.count(
+            "Payments",
+            fate,
+            rows.length,
+            sumPaise(rows, (row) => row.amount),
+        );
     }
 
     private count<S extends Section>(section: S, fate: Fate<S>, rows: number, ...sums: Paise[]) {
@@ -108,7 +113,10 @@ export class Report {
         for (const label of fate === "generated" ? [fate] : [fate, "in the file"]) {
             const key = `${section} ${label}`;
             const before = this.totals.get(key);
-            this.totals.set(key, [rows, ...sums].map((figure, at) => figure + (before?.[at] ?? 0)));
+            this.totals.set(
+                key,
+                [rows, ...sums].map((figure, at) => figure + (before?.[at] ?? 0)),
+            );
         }
     }
 

@@ -71,7 +71,11 @@ async function importBatch(
             // Imports that overlap take turns, batch by batch.
             if (writes) await sql`select pg_advisory_xact_lock(hashtext('import'))`.execute(trx);
             const plans = planBatch(dossiers, await readBook(trx, dossiers, writes), survey);
-            if (writes) await writeBatch(trx, plans.flatMap(({ changes }) => changes ?? []));
+            if (writes)
+                await writeBatch(
+                    trx,
+                    plans.flatMap(({ changes }) => changes ?? []),
+                );
             return plans;
         });
     } catch (error) {

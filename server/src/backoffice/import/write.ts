@@ -18,8 +18,12 @@ const REASON = sql`coalesce("reversalReason", 'Returned unpaid')`;
  * status goes last, so that it is judged against the whole ledger.
  */
 export async function writeBatch(trx: Database, batch: Changes[]): Promise<void> {
-    async function each(rows: unknown[], statement: (given: RawBuilder<unknown>) => RawBuilder<unknown>) {
-        if (rows.length > 0) await statement(sql`json_to_recordset(${jsonOf(rows)}) given`).execute(trx);
+    async function each(
+        rows: unknown[],
+        statement: (given: RawBuilder<unknown>) => RawBuilder<unknown>,
+    ) {
+        if (rows.length > 0)
+            await statement(sql`json_to_recordset(${jsonOf(rows)}) given`).execute(trx);
     }
     const fresh = batch.filter((loan) => loan.mobile !== undefined);
     const known = batch.filter((loan) => loan.mobile === undefined);
@@ -39,7 +43,13 @@ export async function writeBatch(trx: Database, batch: Changes[]): Promise<void>
             from ${given} ${PROFILE} where c.mobile = given.mobile`,
     );
     await each(
-        fresh.map(({ id, accountNo, mobile, terms, provenance }) => ({ id, accountNo, mobile, ...terms, ...provenance })),
+        fresh.map(({ id, accountNo, mobile, terms, provenance }) => ({
+            id,
+            accountNo,
+            mobile,
+            ...terms,
+            ...provenance,
+        })),
         (given) => sql`
             insert into loans (id, account_no, customer_id, product, sanctioned_amount, rate_pct,
                 tenure_months, disbursed_on, asset_ref, generated_from, imported_status,
