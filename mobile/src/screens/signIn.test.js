@@ -3,7 +3,7 @@ import { Linking } from "react-native";
 
 import { CODE, CUSTOMER, fake, phone, relaunch, renderApp, setNow } from "../../test/app";
 import { hardware } from "../../test/hardware";
-import { askForCode, enterCode, press, type } from "../../test/signIn";
+import { askForCode, enterCode, press, type, unlock } from "../../test/signIn";
 import { chooseLanguage } from "../i18n";
 
 const NEW_NUMBER = "9000000001";
@@ -236,6 +236,13 @@ describe("Basic Profile", () => {
         });
         await relaunch();
         await tabs();
+    });
+
+    test("a draft is there after a kill and the lock", async () => {
+        await type("Full name", "Meera");
+        await relaunch(() => phone.pass(300));
+        await unlock();
+        expect(await screen.findByLabelText("Full name")).toHaveDisplayValue("Meera");
     });
 
     test("each mistake is named beside its field, and nothing is sent", async () => {
