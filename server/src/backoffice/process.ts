@@ -1,12 +1,12 @@
 import { systemClock } from "../clock";
 import { asBackOffice } from "../db/scope";
-import type { Runner } from "./command";
+import type { Job } from "./command";
 import { openBook } from "./connect";
 import { explained } from "./refusals";
 import { processTerminal } from "./terminal";
 
 /** Runs a job with this process's settings, terminal and exit status. */
-export const runJob: Runner = async (job) => {
+export async function runJob(job: Job): Promise<void> {
     const { env } = process;
     // `npm run cli` moves to the project's root, and leaves the folder that it was typed in here.
     const folder = (env.npm_lifecycle_event === "cli" && env.INIT_CWD) || process.cwd();
@@ -23,4 +23,4 @@ export const runJob: Runner = async (job) => {
     } finally {
         await db.destroy();
     }
-};
+}

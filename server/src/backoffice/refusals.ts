@@ -25,5 +25,7 @@ export function explained(error: unknown): unknown {
     if (UNREACHABLE.test(code) || /^Connection terminated|not queryable/.test(error.message)) {
         return new UserError(`The database is not answering: ${error.message || code}`);
     }
+    // A file or folder that cannot be written. The message names it.
+    if ("syscall" in error) return new UserError(error.message);
     return isRefusal(error) ? new UserError(`The database refused: ${error.message}`) : error;
 }

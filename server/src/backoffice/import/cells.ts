@@ -111,3 +111,5 @@ export function freeText(maxLength: number): CellReader<string> {
     const schema = textField(maxLength).overwrite((text) => text.replace(/\s+/g, " "));
     return field(schema, `is not text of up to ${maxLength} characters`);
 }
+
+export const readReason = freeText(500);

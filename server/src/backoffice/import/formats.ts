@@ -17,6 +17,7 @@ import {
     readName,
     readPinCode,
     readRate,
+    readReason,
     rupeeAmount,
     Unreadable,
     wholeNumber,
@@ -70,7 +71,7 @@ export const readAccountNo = identifier(40);
 export function formatsOn(today: Day) {
     const year = Number(today.slice(0, 4));
     const accountNo = column(readAccountNo, "account_no", "account number", "loan account no");
-    const pastDay = dayReader(year + 10, "1950-01-01", today, "is in the future");
+    const pastDay = pastDayReader(today);
     const anyDay = dayReader(year + 40, "1950-01-01", addMonths(today, 1200), "is too far ahead");
 
     const loans: Columns<LoanRow> = {
@@ -105,7 +106,7 @@ export function formatsOn(today: Day) {
         mode: column(freeText(40), "mode", "payment mode"),
         unpaid: optional(readWhetherUnpaid, "status", "payment status", "state"),
         reversedOn: optional(pastDay, "reversed_on"),
-        reversalReason: optional(freeText(500), "reversal_reason"),
+        reversalReason: optional(readReason, "reversal_reason"),
     };
     return { loans, schedules, payments };
 }
@@ -113,6 +114,10 @@ export function formatsOn(today: Day) {
 /** The column that a row's field came from. */
 export function columnOf(field: string): string {
     return field === "unpaid" ? "status" : field.replace(/[A-Z]/g, "_$&").toLowerCase();
+}
+
+export function pastDayReader(today: Day): CellReader<Day> {
+    return dayReader(Number(today.slice(0, 4)) + 10, "1950-01-01", today, "is in the future");
 }
 
 export function birthDayReader(today: Day): CellReader<Day> {

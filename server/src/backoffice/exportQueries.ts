@@ -1,0 +1,103 @@
+import { sql, type RawBuilder } from "kysely";
+
+export const EXPORT_KINDS = ["payments", "applications", "requests", "referrals"] as const;
+export type ExportKind = (typeof EXPORT_KINDS)[number];
+
+interface ExportQuery {
+    /** The exported table is called `r`. */
+    from: string;
+    /** Each column's header, with its SQL if that is not `r.` and the header. */
+    columns: Record<string, string | null>;
+    changedSince(day: string): RawBuilder<unknown>;
+}
+
+const rupees = (paise: string) => `(${paise} / 100.0)::numeric(15, 2)::text`;
+const indiaTime = (moment: string) =>
+    `to_char(${moment} at time zone interval '05:30', 'YYYY-MM-DD HH24:MI:SS')`;
+const TIMES = { created_at: indiaTime("r.created_at"), updated_at: indiaTime("r.updated_at") };
+const CUSTOMER = { full_name: "c.full_name", mobile: "c.mobile" };
+const LAST_REMARK = `jsonb_path_query_array(r.timeline, '$[*].remark') ->> -1`;
+const updatedSince = (day: string) => sql`india_day(r.updated_at) >= ${day}`;
+
+export const EXPORT_QUERIES: Record<ExportKind, ExportQuery> = {
+    // Only money that was received, under the import's own headers, so the file can be read back.
+    payments: {
+        from: "payments r join loans l on l.id = r.loan_id",
+        columns: {
+            account_no: "l.account_no",
+            reference: "coalesce(r.reference, r.gateway_payment_id, r.gateway_order_id)",
+            paid_on: null,
+            amount: rupees("r.amount"),
+            mode: "coalesce(r.mode, 'online')",
+            status: "r.state",
+            source: "case when r.gateway_order_id is null then 'backOffice' else 'app' end",
+            receipt_no: null,
+            gateway_order_id: null,
+            confirmed_at: indiaTime("r.confirmed_at"),
+            reversed_on: null,
+            reversal_reason: null,
+        },
+        changedSince: (day) => sql`r.state in ('success', 'reversed')
+            and greatest(r.paid_on, india_day(r.confirmed_at), r.reversed_on) >= ${day}`,
+    },
+    applications: {
+        from: "applications r join customers c on c.id = r.customer_id",
+        columns: {
+            id: null,
+            ...CUSTOMER,
+            dob: "c.dob",
+            email: "c.email",
+            product: null,
+            amount: rupees("r.amount"),
+            tenure_months: null,
+            monthly_income: rupees("r.monthly_income"),
+            occupation: null,
+            pin_code: null,
+            status: null,
+            remark: LAST_REMARK,
+            referral: "(select reference from referrals where id = r.referral_id)",
+            ...TIMES,
+        },
+        changedSince: updatedSince,
+    },
+    requests: {
+        from: "service_requests r join customers c on c.id = r.customer_id",
+        columns: {
+            id: null,
+            request_no: null,
+            ...CUSTOMER,
+            account_no: "(select account_no from loans where id = r.loan_id)",
+            category: null,
+            description: null,
+            asks_deletion: null,
+            status: null,
+            remark: LAST_REMARK,
+            comments: `(select string_agg(
+                ${indiaTime("created_at")} || ' ' || author || ': ' || text, E'\\n' order by seq)
+                from request_comments where request_id = r.id)`,
+            ...TIMES,
+        },
+        changedSince: updatedSince,
+    },
+    referrals: {
+        from: "referrals r left join customers c on c.id = r.referrer_id",
+        columns: {
+            id: null,
+            reference: null,
+            name: null,
+            mobile: null,
+            product: null,
+            status: null,
+            remark: `(select remark from referral_events
+                where referral_id = r.id and remark is not null order by id desc limit 1)`,
+            referrer_name: "c.full_name",
+            referrer_mobile: "c.mobile",
+            application_id: "(select id from applications where referral_id = r.id)",
+            application_status: "(select status from applications where referral_id = r.id)",
+            ...TIMES,
+        },
+        // The row itself moves only with what its referrer may see.
+        changedSince: (day) => sql`(${updatedSince(day)} or exists (
+            select from referral_events where referral_id = r.id and india_day(happened_at) >= ${day}))`,
+    },
+};
