@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
+import { useUnseenReferrals } from "../api/referrals";
 import HomeScreen from "../screens/HomeScreen";
 import { lazyScreen } from "./lazyScreen";
 import type { TabParams } from "./routes";
@@ -13,6 +14,7 @@ const Profile = lazyScreen(() => import("../screens/ProfileScreen"));
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
+    const unseen = useUnseenReferrals();
     return (
         <Tab.Navigator
             screenOptions={{ headerShown: false }}
@@ -21,7 +23,7 @@ export function TabNavigator() {
             <Tab.Screen name="Home" component={HomeScreen} />
             <Tab.Screen name="Apply" component={Apply} />
             <Tab.Screen name="Requests" component={Requests} />
-            <Tab.Screen name="Refer" component={Refer} />
+            <Tab.Screen name="Refer" component={Refer} options={{ tabBarBadge: unseen > 99 ? "99+" : unseen }} />
             <Tab.Screen name="Profile" component={Profile} />
         </Tab.Navigator>
     );

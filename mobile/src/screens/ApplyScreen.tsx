@@ -1,5 +1,84 @@
-import { Text } from "react-native";
+import { formatRupees, type Eligibility } from "@loan-account/core";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-export default function ApplyScreen() {
-    return <Text role="heading">Apply</Text>;
+import { useRefreshOnFocus } from "../api";
+import { useApplications, useEligibility } from "../api/applications";
+import { ApplicationPill } from "../components/applications/ApplicationPill";
+import { AppText } from "../components/AppText";
+import { CardRow } from "../components/CardRow";
+import { PRODUCT_ICONS } from "../components/ProductIcon";
+import { QueryPlaceholder, QueryView } from "../components/QueryView";
+import { RowGap } from "../components/RowGap";
+import { SectionHeading } from "../components/SectionHeading";
+import { TabFrame } from "../components/TabFrame";
+import { useDates } from "../i18n/dates";
+import type { TabProps } from "../navigation/routes";
+import { layout } from "../styles";
+
+export default function ApplyScreen({ navigation }: TabProps<"Apply">) {
+    const { t } = useTranslation();
+    const dates = useDates();
+    const eligibility = useEligibility();
+    const applications = useApplications();
+    useRefreshOnFocus(eligibility.refetch);
+    useRefreshOnFocus(applications.refetch);
+
+    const handleOpen = (applicationId: string) =>
+        navigation.navigate("ApplicationDetail", { applicationId });
+
+    const renderProduct = ({ product, eligible, openApplicationId }: Eligibility["products"][number]) => (
+        <CardRow
+            key={product}
+            chevron
+            icon={PRODUCT_ICONS[product]}
+            tone={eligible ? "primary" : "neutral"}
+            title={t(`common.products.${product}`)}
+            details={t(openApplicationId ? "applications.alreadyOpen" : "applications.eligible")}
+            onPress={() =>
+                openApplicationId
+                    ? handleOpen(openApplicationId)
+                    : navigation.navigate("ApplicationForm", { product })
+            }
+        />
+    );
+
+    return (
+        <TabFrame
+            eyebrow={t("applications.eyebrow")}
+            title={t("applications.title")}
+            onRefresh={() => Promise.all([eligibility.refetch(), applications.refetch()])}
+            list={{
+                data: eligibility.data && applications.data?.pages.flatMap((page) => page.items),
+                keyExtractor: ({ id }) => id,
+                renderItem: ({ item }) => (
+                    <CardRow
+                        testID="application"
+                        icon={PRODUCT_ICONS[item.product]}
+                        title={t(`common.products.${item.product}`)}
+                        details={dates.short(item.createdAt)}
+                        value={formatRupees(item.amount)}
+                        status={<ApplicationPill status={item.status} />}
+                        onPress={() => handleOpen(item.id)}
+                    />
+                ),
+                ItemSeparatorComponent: RowGap,
+                ListEmptyComponent: !eligibility.data ? null : applications.data ? (
+                    <AppText color="muted">{t("applications.none")}</AppText>
+                ) : (
+                    <QueryPlaceholder query={applications} />
+                ),
+                ...pagingProps(applications),
+            }}
+        >
+            <QueryView query={eligibility}>
+                {({ products }) => (
+                    <>
+                        <View style={layout.stack}>{products.map(renderProduct)}</View>
+                        <SectionHeading title={t("applications.yours")} />
+                    </>
+                )}
+            </QueryView>
+        </TabFrame>
+    );
 }

@@ -1,5 +1,123 @@
-import { Text } from "react-native";
+import { indiaDay, type Referral, type ReferralFilter } from "@loan-account/core";
+import { useQueryClient } from "@tanstack/react-query";
+import SearchX from "lucide-react-native/icons/search-x";
+import Share2 from "lucide-react-native/icons/share-2";
+import Users from "lucide-react-native/icons/users";
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-export default function ReferScreen() {
-    return <Text role="heading">Refer</Text>;
+import { useRefreshOnFocus } from "../api";
+import { useLender } from "../api/lender";
+import { isFiltered, refreshReferrals } from "../api/referrals";
+import { EmptyState } from "../components/EmptyState";
+import { LoadingState } from "../components/LoadingState";
+import { Notice } from "../components/Notice";
+import { QueryPlaceholder, SavedDataNotice } from "../components/QueryView";
+import { InviteSheet } from "../components/referrals/InviteSheet";
+import { ReferPanel } from "../components/referrals/ReferPanel";
+import { ReferralFilters } from "../components/referrals/ReferralFilters";
+import { ReferralRow } from "../components/referrals/ReferralRow";
+import { useReferralList } from "../components/referrals/useReferralList";
+import { useSeenOnLeaving } from "../components/referrals/useSeenOnLeaving";
+import { RowGap } from "../components/RowGap";
+import { GroupLabel } from "../components/SectionHeading";
+import { TabFrame } from "../components/TabFrame";
+import { useDates } from "../i18n/dates";
+import type { TabProps } from "../navigation/routes";
+import { useToday } from "../session";
+import { layout } from "../styles";
+
+const monthOf = (referral?: Referral) => referral && indiaDay(referral.createdAt).slice(0, 7);
+
+export default function ReferScreen({ navigation }: TabProps<"Refer">) {
+    const { t } = useTranslation();
+    const dates = useDates();
+    const today = useToday();
+    const client = useQueryClient();
+    const [filter, setFilter] = useState<ReferralFilter>({});
+    const [inviting, setInviting] = useState<{ referral?: Referral }>();
+    const list = useReferralList(filter, today);
+    const { all, source, rows, summary } = list;
+
+    const refresh = useCallback(() => refreshReferrals(client, { cancelRefetch: false }), [client]);
+    useRefreshOnFocus(refresh);
+    useSeenOnLeaving(all.isSuccess ? summary : undefined);
+    // Saves the app link now, so that an invitation can be written offline.
+    useLender();
+
+    const handleOpen = useCallback(
+        (referralId: string) => navigation.navigate("ReferralDetail", { referralId }),
+        [navigation],
+    );
+    const handleInvite = useCallback((referral?: Referral) => setInviting({ referral }), []);
+
+    const isUnanswered = list.isPartial && (source.isError || source.isPaused);
+    const empty = isFiltered(filter) ? (
+        <EmptyState
+            icon={SearchX}
+            title={t("referrals.list.noMatch")}
+            action={{
+                variant: "secondary",
+                label: t("referrals.list.showAll"),
+                onPress: () => setFilter({}),
+            }}
+        />
+    ) : (
+        <EmptyState
+            icon={Users}
+            title={t("referrals.list.empty")}
+            message={t("referrals.list.emptyNote")}
+        />
+    );
+
+    return (
+        <>
+            <TabFrame
+                eyebrow={t("referrals.eyebrow")}
+                title={t("referrals.title")}
+                action={{
+                    icon: Share2,
+                    label: t("referrals.invite.title"),
+                    onPress: () => handleInvite(),
+                }}
+                onRefresh={refresh}
+                list={{
+                    data: rows,
+                    keyExtractor: ({ id }) => id,
+                    renderItem: ({ item, index }) => (
+                        <View style={layout.stack}>
+                            {monthOf(item) === monthOf(rows[index - 1]) ? null : (
+                                <GroupLabel title={dates.monthYear(item.createdAt)} />
+                            )}
+                            <ReferralRow referral={item} today={today} onOpen={handleOpen} />
+                        </View>
+                    ),
+                    ItemSeparatorComponent: RowGap,
+                    ListEmptyComponent: !all.data ? (
+                        <QueryPlaceholder query={all} />
+                    ) : list.isPartial && !isUnanswered ? (
+                        <LoadingState compact />
+                    ) : (
+                        empty
+                    ),
+                    ...pagingProps(source),
+                }}
+            >
+                <SavedDataNotice query={all} />
+                <ReferPanel summary={summary} onInvite={handleInvite} />
+                {all.data?.length ? (
+                    <ReferralFilters list={list} filter={filter} onChange={setFilter} />
+                ) : null}
+                {isUnanswered ? (
+                    <Notice
+                        tone="warning"
+                        message={t("referrals.list.savedOnly")}
+                        action={source.isPaused ? undefined : { label: t("common.retry"), onPress: refresh }}
+                    />
+                ) : null}
+            </TabFrame>
+            {inviting ? <InviteSheet {...inviting} onClose={() => setInviting(undefined)} /> : null}
+        </>
+    );
 }

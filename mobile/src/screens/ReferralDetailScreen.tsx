@@ -1,5 +1,150 @@
-import { Text } from "react-native";
+import { firstName, formatMobile, stalledDays, type Referral } from "@loan-account/core";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import Landmark from "lucide-react-native/icons/landmark";
+import Flag from "lucide-react-native/icons/flag";
+import Phone from "lucide-react-native/icons/phone";
+import Send from "lucide-react-native/icons/send";
+import User from "lucide-react-native/icons/user";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Linking, StyleSheet, View } from "react-native";
 
-export default function ReferralDetailScreen() {
-    return <Text role="heading">ReferralDetail</Text>;
+import { useReferral } from "../api/referrals";
+import { ApplicationPill } from "../components/applications/ApplicationPill";
+import { AppText } from "../components/AppText";
+import { Button } from "../components/Button";
+import { Card } from "../components/Card";
+import { DetailFrame } from "../components/DetailFrame";
+import { GradientCard } from "../components/GradientCard";
+import { IconSquare } from "../components/IconSquare";
+import { InfoRow } from "../components/InfoPanel";
+import { Notice } from "../components/Notice";
+import { QueryView } from "../components/QueryView";
+import { InviteSheet } from "../components/referrals/InviteSheet";
+import { nextStep, timelineSteps } from "../components/referrals/progress";
+import { ReferralPill } from "../components/referrals/ReferralPill";
+import { SectionHeading } from "../components/SectionHeading";
+import { dialLink, useLenderLink } from "../components/signIn/useLenderLink";
+import { Timeline } from "../components/Timeline";
+import { useToast } from "../components/Toast";
+import { useDates } from "../i18n/dates";
+import type { StackProps } from "../navigation/routes";
+import { useToday } from "../session";
+import { layout } from "../styles";
+
+const ACTOR_ICONS = { lender: Landmark, friend: User, nobody: Flag };
+
+export default function ReferralDetailScreen({ route }: StackProps<"ReferralDetail">) {
+    const { t } = useTranslation();
+    const toast = useToast();
+    const query = useReferral(route.params.referralId);
+    const [isInviting, setInviting] = useState(false);
+    const referral = query.data;
+
+    const tray = referral && (
+        <View style={layout.wrap}>
+            <Button
+                variant="secondary"
+                icon={Phone}
+                label={t("referrals.detail.call")}
+                onPress={() =>
+                    Linking.openURL(dialLink(`+91${referral.mobile}`)).catch(() =>
+                        toast(t("referrals.detail.callFailed")),
+                    )
+                }
+                style={styles.action}
+            />
+            <Button
+                icon={Send}
+                label={t("referrals.detail.invite")}
+                onPress={() => setInviting(true)}
+                style={styles.action}
+            />
+        </View>
+    );
+
+    return (
+        <DetailFrame title={t("referrals.detail.title")} onRefresh={query.refetch} tray={tray}>
+            <QueryView query={query}>{(data) => <ReferralStory referral={data} />}</QueryView>
+            {isInviting ? (
+                <InviteSheet referral={referral} onClose={() => setInviting(false)} />
+            ) : null}
+        </DetailFrame>
+    );
 }
+
+interface ReferralStoryProps {
+    referral: Referral;
+}
+
+function ReferralStory({ referral }: ReferralStoryProps) {
+    const { t } = useTranslation();
+    const dates = useDates();
+    const openLenderLink = useLenderLink();
+    const days = stalledDays(referral, useToday());
+    const { step, who } = nextStep(referral);
+    const { application, reference } = referral;
+    const name = firstName(referral.name);
+
+    return (
+        <>
+            <GradientCard variant="dark">
+                <View style={layout.spread}>
+                    <ReferralPill status={referral.status} />
+                    <AppText variant="label" selectable>
+                        {reference}
+                    </AppText>
+                </View>
+                <View>
+                    <AppText variant="title">{referral.name}</AppText>
+                    <AppText color="muted">
+                        {formatMobile(referral.mobile)} · {t(`common.products.${referral.product}`)}
+                    </AppText>
+                </View>
+            </GradientCard>
+
+            <Card style={layout.row}>
+                <IconSquare icon={ACTOR_ICONS[who]} />
+                <View style={layout.fill}>
+                    <AppText variant="strong">{t(`referrals.who.${who}`, { name })}</AppText>
+                    <AppText color="muted">{t(`referrals.next.${step}`, { name })}</AppText>
+                </View>
+            </Card>
+            {days === null ? null : (
+                <Notice
+                    tone="warning"
+                    icon={Hourglass}
+                    title={t("referrals.stalled", { days })}
+                    message={t("referrals.detail.stalledNote", { name, reference })}
+                    action={{
+                        label: t("referrals.detail.callLender"),
+                        onPress: () => void openLenderLink(({ helpline }) => dialLink(helpline)),
+                    }}
+                />
+            )}
+
+            <SectionHeading title={t("referrals.detail.progress")} />
+            <Card>
+                <Timeline testID="timeline" steps={timelineSteps(referral, t, dates)} />
+            </Card>
+            <Card>
+                {application ? (
+                    <InfoRow
+                        label={t("referrals.detail.application")}
+                        value={<ApplicationPill status={application.stage} />}
+                    />
+                ) : null}
+                <InfoRow label={t("referrals.detail.reference")} value={reference} />
+                <InfoRow
+                    label={t("referrals.detail.consent")}
+                    value={dates.dateTime(referral.consentedAt)}
+                />
+                <AppText variant="small">
+                    {t(application ? "referrals.detail.shared" : "referrals.detail.unshared", { name })}
+                </AppText>
+            </Card>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: "40%", maxWidth: "100%" } });

@@ -1,1 +1,26 @@
-export const applications = {};
+export const applications = {
+    eyebrow: "New loan",
+    title: "Apply",
+    eligible: "You can apply",
+    alreadyOpen: "You have an open application",
+    yours: "Your applications",
+    none: "No applications yet. Choose a loan above to start one.",
+    detailTitle: "Application",
+    amount: "Loan amount",
+    tenureMonths: "Tenure in months",
+    monthlyIncome: "Monthly income",
+    occupation: "Occupation",
+    range: "{{min}} to {{max}}",
+    share: "Let {{name}}, who referred you, see this application's progress",
+    shareNote:
+        "They see its stage, including a rejection, but never your amount, income or our remarks. You can stop at any time.",
+    submit: "Submit application",
+    status: {
+        submitted: "Submitted",
+        underReview: "Under review",
+        docsRequired: "Documents required",
+        approved: "Approved",
+        rejected: "Rejected",
+        disbursed: "Disbursed",
+    },
+};

@@ -1,3 +1,28 @@
 import type { Strings } from "../en";
 
-export const applications: Strings["applications"] = {};
+export const applications: Strings["applications"] = {
+    eyebrow: "नया लोन",
+    title: "आवेदन करें",
+    eligible: "आप आवेदन कर सकते हैं",
+    alreadyOpen: "आपका एक आवेदन चल रहा है",
+    yours: "आपके आवेदन",
+    none: "अभी कोई आवेदन नहीं। शुरू करने के लिए ऊपर कोई लोन चुनें।",
+    detailTitle: "आवेदन",
+    amount: "लोन की रकम",
+    tenureMonths: "अवधि (महीनों में)",
+    monthlyIncome: "मासिक आय",
+    occupation: "पेशा",
+    range: "{{min}} से {{max}} तक",
+    share: "आपको रेफ़र करने वाले {{name}} को इस आवेदन की प्रगति देखने दें",
+    shareNote:
+        "उन्हें आवेदन का चरण दिखेगा, नामंज़ूरी भी; पर आपकी रकम, आय या हमारी टिप्पणी कभी नहीं। आप इसे कभी भी रोक सकते हैं।",
+    submit: "आवेदन जमा करें",
+    status: {
+        submitted: "जमा हुआ",
+        underReview: "जाँच जारी",
+        docsRequired: "दस्तावेज़ चाहिए",
+        approved: "मंज़ूर",
+        rejected: "नामंज़ूर",
+        disbursed: "लोन मिला",
+    },
+};

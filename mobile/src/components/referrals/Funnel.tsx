@@ -1,0 +1,90 @@
+import { FUNNEL_STAGES, type FunnelStage } from "@loan-account/core";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { radius, space, useStyles, type Theme, type Tone } from "../../theme";
+import { AppText } from "../AppText";
+import { Card } from "../Card";
+import { Choice } from "../Choice";
+import { ProgressBar } from "../ProgressBar";
+
+const TONES: Record<FunnelStage, Tone> = {
+    referred: "primary",
+    contacted: "primary",
+    applied: "warning",
+    disbursed: "success",
+};
+
+// Below this width, at normal text size, the stages go two by two. Tamil's words always need that.
+const ONE_ROW_FROM = 350;
+
+interface FunnelProps {
+    counts: Record<FunnelStage, number>;
+    stage: FunnelStage;
+    onChange: (stage: FunnelStage) => void;
+}
+
+export function Funnel({ counts, stage: chosen, onChange }: FunnelProps) {
+    const { t, i18n } = useTranslation();
+    const styles = useStyles(makeStyles);
+    const { width, fontScale } = useWindowDimensions();
+    const inPairs = i18n.language === "ta" || width / fontScale < ONE_ROW_FROM;
+    return (
+        <Card role="radiogroup" aria-label={t("referrals.funnel.label")} style={styles.card}>
+            {FUNNEL_STAGES.map((stage) => {
+                const label = t(`referrals.funnel.${stage}`);
+                const checked = stage === chosen;
+                return (
+                    <Choice
+                        key={stage}
+                        role="radio"
+                        checked={checked}
+                        label={`${label}: ${counts[stage]}`}
+                        onPress={() => onChange(checked ? "referred" : stage)}
+                        style={[styles.stage, inPairs && styles.half, checked && styles.checked]}
+                    >
+                        <AppText variant="heading" align="center">
+                            {counts[stage]}
+                        </AppText>
+                        <AppText
+                            variant="caption"
+                            align="center"
+                            color={checked ? "text" : "muted"}
+                            bold={checked}
+                        >
+                            {label}
+                        </AppText>
+                        <View aria-hidden style={styles.bar}>
+                            <ProgressBar
+                                label={label}
+                                value={counts[stage] / counts.referred}
+                                tone={TONES[stage]}
+                            />
+                        </View>
+                    </Choice>
+                );
+            })}
+        </Card>
+    );
+}
+
+const makeStyles = ({ colors, tones }: Theme) =>
+    StyleSheet.create({
+        card: {
+            flexDirection: "row",
+            flexWrap: "wrap",
+            gap: 0,
+            padding: space.sm,
+            borderRadius: radius.tile,
+        },
+        stage: {
+            width: "25%",
+            paddingVertical: space.sm,
+            borderRadius: radius.field,
+            borderWidth: 1,
+            borderColor: "transparent",
+        },
+        half: { width: "50%" },
+        checked: { borderColor: colors.primary, backgroundColor: tones.primary.tint },
+        bar: { marginTop: "auto", paddingTop: space.sm, paddingHorizontal: space.sm },
+    });

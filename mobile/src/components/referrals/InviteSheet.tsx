@@ -1,0 +1,111 @@
+import { firstName, type Referral } from "@loan-account/core";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import FileImage from "lucide-react-native/icons/file-image";
+import Send from "lucide-react-native/icons/send";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useCustomer } from "../../api/customer";
+import { useLender } from "../../api/lender";
+import { sharePdf } from "../../device/shareFile";
+import { shareText } from "../../device/shareText";
+import { LANGUAGE_NAMES, LANGUAGES, loadLanguage, useLanguage } from "../../i18n";
+import { AppText } from "../AppText";
+import { Button } from "../Button";
+import { ChoiceTiles } from "../ChoiceTiles";
+import { InfoPanel } from "../InfoPanel";
+import { Notice } from "../Notice";
+import { QueryPlaceholder } from "../QueryView";
+import { Sheet } from "../Sheet";
+import { invitationCard, invitationText, type Invitation } from "./invitation";
+
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
+interface InviteSheetProps {
+    referral?: Referral;
+    onClose: () => void;
+}
+
+/** Open while it is mounted. */
+export function InviteSheet({ referral, onClose }: InviteSheetProps) {
+    const { t } = useTranslation();
+    const [language, setLanguage] = useState(useLanguage());
+    const lender = useLender();
+    const customer = useCustomer();
+    const wording = useQuery({
+        queryKey: ["wording", language],
+        queryFn: async () => ({ t: await loadLanguage(language), language }),
+        meta: { persist: false },
+        networkMode: "always",
+        staleTime: Infinity,
+    });
+    const sharing = useMutation({
+        mutationFn: async ({ as, invitation }: { as: "text" | "card"; invitation: Invitation }) =>
+            as === "text"
+                ? shareText(invitationText(invitation))
+                : sharePdf({ name: "invitation.pdf", html: invitationCard(invitation) }),
+    });
+
+    const invitation = wording.data &&
+        lender.data &&
+        customer.data && {
+            ...wording.data,
+            lender: lender.data,
+            sender: firstName(customer.data.fullName ?? ""),
+            referral,
+        };
+    const awaited = [lender, customer].find(({ data }) => !data) ?? wording;
+    const buttonFor = (as: "text" | "card") => ({
+        disabled: !invitation,
+        loading: sharing.isPending && sharing.variables.as === as,
+        onPress: () => invitation && sharing.mutate({ as, invitation }),
+    });
+
+    return (
+        <Sheet
+            visible
+            title={
+                referral
+                    ? t("referrals.invite.named", { name: firstName(referral.name) })
+                    : t("referrals.invite.title")
+            }
+            onClose={onClose}
+            footer={
+                <>
+                    {sharing.data === "copied" ? (
+                        <Notice tone="success" message={t("referrals.invite.copied")} />
+                    ) : null}
+                    {sharing.isError ? (
+                        <Notice tone="danger" message={t("referrals.invite.failed")} />
+                    ) : null}
+                    <Button icon={Send} label={t("referrals.invite.text")} {...buttonFor("text")} />
+                    <Button
+                        compact
+                        variant="secondary"
+                        icon={FileImage}
+                        label={t("referrals.invite.card")}
+                        {...buttonFor("card")}
+                    />
+                </>
+            }
+        >
+            <ChoiceTiles
+                label={t("referrals.invite.language")}
+                options={LANGUAGE_OPTIONS}
+                value={language}
+                onChange={(next) => {
+                    sharing.reset();
+                    setLanguage(next);
+                }}
+            />
+            {invitation ? (
+                <InfoPanel>
+                    <AppText selectable>{invitationText(invitation)}</AppText>
+                </InfoPanel>
+            ) : (
+                <QueryPlaceholder query={awaited} />
+            )}
+            {referral ? null : <AppText variant="small">{t("referrals.invite.note")}</AppText>}
+        </Sheet>
+    );
+}

@@ -1,0 +1,69 @@
+import { firstName, formatMobile, stalledDays, type Day, type Referral } from "@loan-account/core";
+import BellDot from "lucide-react-native/icons/bell-dot";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useDates } from "../../i18n/dates";
+import { layout } from "../../styles";
+import { space, useStyles, type Theme } from "../../theme";
+import { AppText } from "../AppText";
+import { CardRow } from "../CardRow";
+import { PRODUCT_ICONS } from "../ProductIcon";
+import { StatusPill } from "../StatusPill";
+import { nextStep } from "./progress";
+import { ReferralPill } from "./ReferralPill";
+
+interface ReferralRowProps {
+    referral: Referral;
+    today: Day;
+    onOpen: (id: string) => void;
+}
+
+export const ReferralRow = memo(function ReferralRow({ referral, today, onOpen }: ReferralRowProps) {
+    const { t } = useTranslation();
+    const dates = useDates();
+    const styles = useStyles(makeStyles);
+    const { id, name, mobile, product, status, application, createdAt, unseen } = referral;
+    const days = stalledDays(referral, today);
+    const { who } = nextStep(referral);
+    const isOpen = who !== "nobody";
+    const stage = application && t(`applications.status.${application.stage}`);
+    const turn = t(`referrals.who.${who}`, { name: firstName(name) });
+
+    return (
+        <CardRow
+            testID="referral"
+            icon={PRODUCT_ICONS[product]}
+            tone={status === "closed" ? "neutral" : "primary"}
+            title={name}
+            details={[formatMobile(mobile), dates.shortDayMonth(createdAt)]}
+            status={<ReferralPill status={status} />}
+            onPress={() => onOpen(id)}
+        >
+            {isOpen || unseen ? (
+                <View style={[layout.spread, styles.foot]}>
+                    <AppText variant="caption" style={layout.shrink}>
+                        {[stage, turn].filter(Boolean).join(" · ")}
+                    </AppText>
+                    {unseen ? (
+                        <StatusPill tone="primary" icon={BellDot} label={t("referrals.updated")} />
+                    ) : null}
+                    {days === null ? null : (
+                        <StatusPill
+                            tone="warning"
+                            icon={Hourglass}
+                            label={t("referrals.stalled", { days })}
+                        />
+                    )}
+                </View>
+            ) : null}
+        </CardRow>
+    );
+});
+
+const makeStyles = ({ colors }: Theme) =>
+    StyleSheet.create({
+        foot: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },
+    });
