@@ -23,7 +23,11 @@ export function TabNavigator() {
             <Tab.Screen name="Home" component={HomeScreen} />
             <Tab.Screen name="Apply" component={Apply} />
             <Tab.Screen name="Requests" component={Requests} />
-            <Tab.Screen name="Refer" component={Refer} options={{ tabBarBadge: unseen > 99 ? "99+" : unseen }} />
+            <Tab.Screen
+                name="Refer"
+                component={Refer}
+                options={{ tabBarBadge: unseen > 99 ? "99+" : unseen }}
+            />
             <Tab.Screen name="Profile" component={Profile} />
         </Tab.Navigator>
     );

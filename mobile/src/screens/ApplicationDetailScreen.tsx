@@ -55,8 +55,14 @@ export default function ApplicationDetailScreen({ route }: StackProps<"Applicati
                                 label={t("applications.monthlyIncome")}
                                 value={formatRupees(application.monthlyIncome)}
                             />
-                            <InfoRow label={t("applications.occupation")} value={application.occupation} />
-                            <InfoRow label={t("auth.profile.pinCode")} value={application.pinCode} />
+                            <InfoRow
+                                label={t("applications.occupation")}
+                                value={application.occupation}
+                            />
+                            <InfoRow
+                                label={t("auth.profile.pinCode")}
+                                value={application.pinCode}
+                            />
                         </Card>
                     </>
                 )}
@@ -81,7 +87,10 @@ function SharingSwitch({ application }: SharingSwitchProps) {
                 label={t("applications.share", { name: application.referrerFirstName })}
                 detail={t("applications.shareNote")}
                 disabled={!canWrite || sharing.isPending}
-                toggle={{ value: application.shareWithReferrer, onChange: (value) => sharing.mutate(value) }}
+                toggle={{
+                    value: application.shareWithReferrer,
+                    onChange: (value) => sharing.mutate(value),
+                }}
             />
             <OfflineNotice />
             {canWrite && sharing.error ? (

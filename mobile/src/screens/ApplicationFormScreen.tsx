@@ -39,7 +39,10 @@ const EMPTY = {
     shareWithReferrer: false,
 };
 
-export default function ApplicationFormScreen({ navigation, route }: StackProps<"ApplicationForm">) {
+export default function ApplicationFormScreen({
+    navigation,
+    route,
+}: StackProps<"ApplicationForm">) {
     const { product } = route.params;
     const { t } = useTranslation();
     const canWrite = useCanWrite();
@@ -57,7 +60,8 @@ export default function ApplicationFormScreen({ navigation, route }: StackProps<
             try {
                 const { id } = await apply.mutateAsync({ ...typedSchema.parse(values), product });
                 draft.clear();
-                if (navigation.isFocused()) navigation.replace("ApplicationDetail", { applicationId: id });
+                if (navigation.isFocused())
+                    navigation.replace("ApplicationDetail", { applicationId: id });
             } catch (error) {
                 const fields = error instanceof ApiError ? error.fields : undefined;
                 if (!showFieldProblems(helpers, values, fields)) setFailure(error);

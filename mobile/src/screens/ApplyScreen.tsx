@@ -7,6 +7,7 @@ import { useApplications, useEligibility } from "../api/applications";
 import { ApplicationPill } from "../components/applications/ApplicationPill";
 import { AppText } from "../components/AppText";
 import { CardRow } from "../components/CardRow";
+import { pagingProps } from "../components/Paging";
 import { PRODUCT_ICONS } from "../components/ProductIcon";
 import { QueryPlaceholder, QueryView } from "../components/QueryView";
 import { RowGap } from "../components/RowGap";
@@ -27,7 +28,11 @@ export default function ApplyScreen({ navigation }: TabProps<"Apply">) {
     const handleOpen = (applicationId: string) =>
         navigation.navigate("ApplicationDetail", { applicationId });
 
-    const renderProduct = ({ product, eligible, openApplicationId }: Eligibility["products"][number]) => (
+    const renderProduct = ({
+        product,
+        eligible,
+        openApplicationId,
+    }: Eligibility["products"][number]) => (
         <CardRow
             key={product}
             chevron

@@ -13,6 +13,7 @@ import { isFiltered, refreshReferrals } from "../api/referrals";
 import { EmptyState } from "../components/EmptyState";
 import { LoadingState } from "../components/LoadingState";
 import { Notice } from "../components/Notice";
+import { pagingProps } from "../components/Paging";
 import { QueryPlaceholder, SavedDataNotice } from "../components/QueryView";
 import { InviteSheet } from "../components/referrals/InviteSheet";
 import { ReferPanel } from "../components/referrals/ReferPanel";
@@ -113,7 +114,11 @@ export default function ReferScreen({ navigation }: TabProps<"Refer">) {
                     <Notice
                         tone="warning"
                         message={t("referrals.list.savedOnly")}
-                        action={source.isPaused ? undefined : { label: t("common.retry"), onPress: refresh }}
+                        action={
+                            source.isPaused
+                                ? undefined
+                                : { label: t("common.retry"), onPress: refresh }
+                        }
                     />
                 ) : null}
             </TabFrame>

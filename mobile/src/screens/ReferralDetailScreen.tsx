@@ -140,7 +140,9 @@ function ReferralStory({ referral }: ReferralStoryProps) {
                     value={dates.dateTime(referral.consentedAt)}
                 />
                 <AppText variant="small">
-                    {t(application ? "referrals.detail.shared" : "referrals.detail.unshared", { name })}
+                    {t(application ? "referrals.detail.shared" : "referrals.detail.unshared", {
+                        name,
+                    })}
                 </AppText>
             </Card>
         </>

@@ -18,7 +18,10 @@ import { parse, refuse } from "./refuse";
 export const seed = () => ({ referrals: [], applications: [], referrerFirstName: null });
 
 /** Becomes the newest referral. */
-export function addReferral(db, { status = "received", createdAt = new Date(Date.now()).toISOString(), ...fields } = {}) {
+export function addReferral(
+    db,
+    { status = "received", createdAt = new Date(Date.now()).toISOString(), ...fields } = {},
+) {
     const serial = db.referrals.length + 1;
     const updatedAt = fields.updatedAt ?? createdAt;
     const referral = {
@@ -34,7 +37,10 @@ export function addReferral(db, { status = "received", createdAt = new Date(Date
         consentedAt: createdAt,
         updatedAt,
         unseen: false,
-        timeline: [{ status: "received", at: createdAt }, ...(status === "received" ? [] : [{ status, at: updatedAt }])],
+        timeline: [
+            { status: "received", at: createdAt },
+            ...(status === "received" ? [] : [{ status, at: updatedAt }]),
+        ],
         application: null,
         applicationTimeline: [],
         ...fields,
@@ -44,8 +50,10 @@ export function addReferral(db, { status = "received", createdAt = new Date(Date
 }
 
 const monthOf = (moment) => indiaDay(moment).slice(0, 7);
-const matching = ({ db, now }, filter) => db.referrals.filter(referralMatcher(filter, indiaDay(now)));
-const quotaOf = (call) => referralQuota(matching(call, { month: monthOf(call.now) }).length, indiaDay(call.now));
+const matching = ({ db, now }, filter) =>
+    db.referrals.filter(referralMatcher(filter, indiaDay(now)));
+const quotaOf = (call) =>
+    referralQuota(matching(call, { month: monthOf(call.now) }).length, indiaDay(call.now));
 const byId = (records, { id }) => records.find((each) => each.id === id) ?? refuse(404, "notFound");
 const refuseField = (field, code) => refuse(422, code, { fields: { [field]: code } });
 const openFor = (db, product) =>
@@ -61,7 +69,11 @@ function summaryOf(call) {
         ]),
         quota: quotaOf(call),
         months: [...new Set(referrals.map(({ createdAt }) => monthOf(createdAt)))],
-        updatedAt: referrals.map(({ updatedAt }) => updatedAt).sort().at(-1) ?? null,
+        updatedAt:
+            referrals
+                .map(({ updatedAt }) => updatedAt)
+                .sort()
+                .at(-1) ?? null,
     };
 }
 
@@ -70,7 +82,10 @@ export const routes = {
         const rows = matching(call, call.query);
         const start = Number(call.query.cursor ?? 0);
         const end = start + Number(call.query.limit ?? 30);
-        return { items: rows.slice(start, end), nextCursor: end < rows.length ? String(end) : null };
+        return {
+            items: rows.slice(start, end),
+            nextCursor: end < rows.length ? String(end) : null,
+        };
     },
     "GET /referrals/summary": summaryOf,
     "GET /referrals/:id": ({ db, params }) => byId(db.referrals, params),
@@ -79,11 +94,13 @@ export const routes = {
         const { used, limit } = quotaOf(call);
         if (mobile === call.customer.mobile) refuseField("mobile", "ownNumber");
         if (used >= limit) refuseField("quota", "referralLimit");
-        if (call.db.referrals.some((each) => each.mobile === mobile)) refuseField("mobile", "alreadyReferred");
+        if (call.db.referrals.some((each) => each.mobile === mobile))
+            refuseField("mobile", "alreadyReferred");
         return addReferral(call.db, { name, mobile, product });
     },
     "POST /referrals/seen": (call) => {
-        for (const referral of call.db.referrals) referral.unseen &&= referral.updatedAt > call.body.upTo;
+        for (const referral of call.db.referrals)
+            referral.unseen &&= referral.updatedAt > call.body.upTo;
         return summaryOf(call);
     },
 
@@ -113,5 +130,6 @@ export const routes = {
         db.referrerFirstName = null;
         return db.applications[0];
     },
-    "PUT /applications/:id/sharing": ({ db, params, body }) => Object.assign(byId(db.applications, params), body),
+    "PUT /applications/:id/sharing": ({ db, params, body }) =>
+        Object.assign(byId(db.applications, params), body),
 };

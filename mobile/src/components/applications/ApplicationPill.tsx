@@ -19,5 +19,7 @@ interface ApplicationPillProps {
 
 export function ApplicationPill({ status }: ApplicationPillProps) {
     const { t } = useTranslation();
-    return <StatusPill label={t(`applications.status.${status}`)} tone={APPLICATION_TONES[status]} />;
+    return (
+        <StatusPill label={t(`applications.status.${status}`)} tone={APPLICATION_TONES[status]} />
+    );
 }

@@ -55,7 +55,10 @@ export function ReferralForm({ isSpent, onInvite }: ReferralFormProps) {
     });
 
     const isBlank = Object.values(form.values).every((value) => !value);
-    useEffect(() => (isBlank ? draft.clear() : draft.save(form.values)), [draft, form.values, isBlank]);
+    useEffect(
+        () => (isBlank ? draft.clear() : draft.save(form.values)),
+        [draft, form.values, isBlank],
+    );
 
     const { data: sent, error } = refer;
     const isBesideField = Object.keys(error?.fields ?? {}).some((name) => name in EMPTY);

@@ -21,7 +21,11 @@ interface ReferralRowProps {
     onOpen: (id: string) => void;
 }
 
-export const ReferralRow = memo(function ReferralRow({ referral, today, onOpen }: ReferralRowProps) {
+export const ReferralRow = memo(function ReferralRow({
+    referral,
+    today,
+    onOpen,
+}: ReferralRowProps) {
     const { t } = useTranslation();
     const dates = useDates();
     const styles = useStyles(makeStyles);

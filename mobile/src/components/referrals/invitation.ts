@@ -50,7 +50,9 @@ export function invitationCard(invitation: Invitation): string {
     const { colors, tones } = lightTheme;
     const products = PRODUCTS.map(
         (product) =>
-            html`<li class="${product === referral?.product && "chosen"}">${t(`common.products.${product}`)}</li>`,
+            html`<li class="${product === referral?.product && "chosen"}">
+                ${t(`common.products.${product}`)}
+            </li>`,
     );
     return html`<!doctype html>
         <html lang="${language}">
@@ -58,33 +60,87 @@ export function invitationCard(invitation: Invitation): string {
                 <meta charset="utf-8" />
                 <title>${t("referrals.card.title", { lender: lender.name })}</title>
                 <style>
-                    @page { margin: 14mm; }
-                    * { box-sizing: border-box; margin: 0; padding: 0; }
+                    @page {
+                        margin: 14mm;
+                    }
+                    * {
+                        box-sizing: border-box;
+                        margin: 0;
+                        padding: 0;
+                    }
                     body {
                         color: ${colors.text};
-                        font: 19px/1.5 system-ui, sans-serif;
+                        font:
+                            19px/1.5 system-ui,
+                            sans-serif;
                         overflow-wrap: anywhere;
                         -webkit-print-color-adjust: exact;
                         print-color-adjust: exact;
                     }
-                    html:lang(ta) body { font-size: 16px; }
+                    html:lang(ta) body {
+                        font-size: 16px;
+                    }
                     header {
                         padding: 40px;
                         border-radius: 32px;
                         color: white;
-                        background: radial-gradient(circle at 92% 0, #ffffff1f 190px, #ffffff00 191px),
+                        background:
+                            radial-gradient(circle at 92% 0, #ffffff1f 190px, #ffffff00 191px),
                             linear-gradient(135deg, ${gradients.hero.join()});
                     }
-                    h1 { margin: 28px 0 8px; font-size: 2em; line-height: 1.3; }
-                    h2 { margin: 32px 0 14px; color: ${colors.primary}; font-size: 0.85em; text-transform: uppercase; }
-                    ul { display: grid; grid-template-columns: 1fr 1fr; gap: 10px; list-style: none; }
-                    ul li { padding: 12px 18px; border-radius: 16px; background: ${colors.inset}; }
-                    ul .chosen { background: ${tones.primary.tint}; color: ${colors.primary}; font-weight: 700; }
-                    ol { padding-left: 1.5em; }
-                    ol li { margin-bottom: 10px; padding-left: 6px; }
-                    ol li::marker, a { color: ${colors.primary}; font-weight: 700; }
-                    .quote { margin-top: 20px; padding: 14px 18px; border-radius: 16px; background: ${colors.amberTint}; font-weight: 600; }
-                    footer { margin-top: 28px; padding-top: 14px; border-top: 1px solid ${colors.border}; color: ${colors.muted}; font-size: 0.8em; }
+                    h1 {
+                        margin: 28px 0 8px;
+                        font-size: 2em;
+                        line-height: 1.3;
+                    }
+                    h2 {
+                        margin: 32px 0 14px;
+                        color: ${colors.primary};
+                        font-size: 0.85em;
+                        text-transform: uppercase;
+                    }
+                    ul {
+                        display: grid;
+                        grid-template-columns: 1fr 1fr;
+                        gap: 10px;
+                        list-style: none;
+                    }
+                    ul li {
+                        padding: 12px 18px;
+                        border-radius: 16px;
+                        background: ${colors.inset};
+                    }
+                    ul .chosen {
+                        background: ${tones.primary.tint};
+                        color: ${colors.primary};
+                        font-weight: 700;
+                    }
+                    ol {
+                        padding-left: 1.5em;
+                    }
+                    ol li {
+                        margin-bottom: 10px;
+                        padding-left: 6px;
+                    }
+                    ol li::marker,
+                    a {
+                        color: ${colors.primary};
+                        font-weight: 700;
+                    }
+                    .quote {
+                        margin-top: 20px;
+                        padding: 14px 18px;
+                        border-radius: 16px;
+                        background: ${colors.amberTint};
+                        font-weight: 600;
+                    }
+                    footer {
+                        margin-top: 28px;
+                        padding-top: 14px;
+                        border-top: 1px solid ${colors.border};
+                        color: ${colors.muted};
+                        font-size: 0.8em;
+                    }
                 </style>
             </head>
             <body>
@@ -94,10 +150,16 @@ export function invitationCard(invitation: Invitation): string {
                     <p>${pitch}</p>
                 </header>
                 <h2>${t("referrals.card.products")}</h2>
-                <ul>${products}</ul>
+                <ul>
+                    ${products}
+                </ul>
                 <h2>${t("referrals.card.steps")}</h2>
                 <ol>
-                    <li>${t("referrals.message.getApp")}<br /><a href="${lender.appLink}">${lender.appLink}</a></li>
+                    <li>
+                        ${t("referrals.message.getApp")}<br /><a href="${lender.appLink}"
+                            >${lender.appLink}</a
+                        >
+                    </li>
                     <li>${signIn}</li>
                     <li>${t("referrals.card.apply")}</li>
                 </ol>

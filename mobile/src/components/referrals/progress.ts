@@ -38,7 +38,10 @@ const WHO_ACTS = {
 export function nextStep({ status, application }: Referral) {
     const stage = application?.stage;
     const follows =
-        stage && (status === "applied" ? isOpenApplication(stage) : status === "closed" && stage === "rejected");
+        stage &&
+        (status === "applied"
+            ? isOpenApplication(stage)
+            : status === "closed" && stage === "rejected");
     const step = follows ? stage : status;
     return { step, who: WHO_ACTS[step] };
 }
@@ -52,7 +55,11 @@ const TOLD_AS: Partial<Record<ApplicationStatus, ReferralStatus>> = {
 // Decides between steps of the same moment, such as a rejection and the closure that it causes.
 const USUAL_ORDER = Object.keys(WHO_ACTS);
 
-export function timelineSteps(referral: Referral, t: TFunction, dates: DateFormats): TimelineStep[] {
+export function timelineSteps(
+    referral: Referral,
+    t: TFunction,
+    dates: DateFormats,
+): TimelineStep[] {
     const { timeline, applicationTimeline, status } = referral;
     const isTold = (stage: ApplicationStatus, at: Instant) =>
         timeline.some((step) => step.at === at && step.status === TOLD_AS[stage]);

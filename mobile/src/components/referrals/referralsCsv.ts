@@ -15,7 +15,9 @@ export function referralsCsv(referrals: Referral[], t: TFunction): string {
         t("referrals.form.product"),
         t("referrals.csv.status"),
         t("referrals.detail.application"),
-        ...REFERRAL_STATUSES.map((status) => t("referrals.csv.dateOf", { step: t(`referrals.status.${status}`) })),
+        ...REFERRAL_STATUSES.map((status) =>
+            t("referrals.csv.dateOf", { step: t(`referrals.status.${status}`) }),
+        ),
         t("referrals.csv.lastMoved"),
     ];
     const lines = referrals.map((referral) => [

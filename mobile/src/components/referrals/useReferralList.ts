@@ -19,7 +19,8 @@ type Counts = ReferralSummary["counts"];
 const itemsOf = (data: InfiniteData<Page<Referral>>) => data.pages.flatMap((page) => page.items);
 
 function countOf(referrals: Referral[], today: Day): Counts {
-    const count = (filter: ReferralFilter) => referrals.filter(referralMatcher(filter, today)).length;
+    const count = (filter: ReferralFilter) =>
+        referrals.filter(referralMatcher(filter, today)).length;
     return Object.fromEntries([
         ...FUNNEL_STAGES.map((stage) => [stage, count({ stage })]),
         ...REFERRAL_GROUPS.map((only) => [only, count({ only })]),

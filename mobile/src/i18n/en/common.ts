@@ -30,6 +30,8 @@ export const common = {
     all: "All",
     optional: "{{label}} (optional)",
     loading: "Loading",
+    showMore: "Show more",
+    moreOnline: "Connect to the internet to see older ones.",
     loadFailed: "We could not load this",
     checkConnection: "Check your connection and try again.",
     somethingWrong: "Something went wrong. Please try again.",

@@ -32,6 +32,8 @@ export const common: Strings["common"] = {
     all: "सभी",
     optional: "{{label}} (वैकल्पिक)",
     loading: "लोड हो रहा है",
+    showMore: "और दिखाएँ",
+    moreOnline: "पुराने देखने के लिए इंटरनेट से जुड़ें।",
     loadFailed: "यह लोड नहीं हो सका",
     checkConnection: "अपना इंटरनेट जाँचें और फिर कोशिश करें।",
     somethingWrong: "कुछ गड़बड़ हो गई। कृपया फिर कोशिश करें।",

@@ -32,6 +32,8 @@ export const common: Strings["common"] = {
     all: "அனைத்தும்",
     optional: "{{label}} (விருப்பம்)",
     loading: "ஏற்றுகிறது",
+    showMore: "மேலும் காட்டு",
+    moreOnline: "பழையவற்றைப் பார்க்க இணையத்துடன் இணையுங்கள்.",
     loadFailed: "இதை ஏற்ற முடியவில்லை",
     checkConnection: "இணைய இணைப்பைச் சரிபார்த்து மீண்டும் முயலவும்.",
     somethingWrong: "ஏதோ தவறு நடந்தது. மீண்டும் முயலவும்.",

@@ -1,0 +1,172 @@
+import { readFile } from "node:fs/promises";
+import { clientOf } from "../server/test/support/product";
+import {
+    addPerson,
+    addReferrals,
+    applicationOf,
+    setStatus,
+} from "../server/test/support/referrals";
+import { newMobile } from "../server/test/support/records";
+import { homeTab, signIn } from "./support/signIn";
+import { expect, expectAccessible, test } from "./support/test";
+
+const button = (page, name) => page.getByRole("button", { name, exact: true });
+const referTab = (page) => page.getByRole("tab", { name: /^Refer/ });
+const rows = (page) => page.getByTestId("referral");
+
+async function openRefer(page, product, referrer) {
+    await signIn(page, product, referrer);
+    await referTab(page).click();
+}
+
+async function fillReferral(page, name, mobile) {
+    await page.getByLabel("Friend's name").fill(name);
+    await page.getByLabel("Friend's mobile number").fill(mobile);
+    await page.getByRole("button", { name: /^Interested in/ }).click();
+    await page.getByRole("radio", { name: "Tractor loan" }).click();
+    await page.getByRole("checkbox", { name: /^My friend has agreed/ }).click();
+}
+
+test("acceptance 9: referring your own number is rejected with a message", async ({
+    page,
+    product,
+}) => {
+    const referrer = await addPerson(product);
+    await openRefer(page, product, referrer);
+    await expect(page.getByText(/^0 of 20 used this month; resets 1 /)).toBeVisible();
+    await fillReferral(page, "Myself", "");
+    const { mobile } = referrer;
+    const message = page.getByText("You cannot refer your own number.");
+    for (const typed of [mobile, `+91 ${mobile.slice(0, 5)} ${mobile.slice(5)}`]) {
+        await page.getByLabel("Friend's mobile number").fill("");
+        await expect(message).toBeHidden();
+        await page.getByLabel("Friend's mobile number").fill(typed);
+        await button(page, "Send referral").click();
+        await expect(message).toBeVisible();
+    }
+    expect((await referrer.read("/referrals")).items).toEqual([]);
+    await expectAccessible(page);
+});
+
+test("a referral is followed from the form to disbursal, each step with its date", async ({
+    page,
+    product,
+}) => {
+    // Each step is dated in the past, so the browser's session stays live.
+    const on = async (day, step) => {
+        product.clock.set(`2026-03-${day}T11:00:00+05:30`);
+        const result = await step();
+        product.clock.set(null);
+        return result;
+    };
+    const referrer = await addPerson(product);
+    const mobile = newMobile();
+    await openRefer(page, product, referrer);
+    await fillReferral(page, "Test Friend", mobile);
+    await on("02", async () => {
+        await button(page, "Send referral").click();
+        await expect(rows(page)).toContainText("Received");
+    });
+    await expect(page.getByLabel("Friend's name")).toHaveValue("");
+
+    await on("03", () =>
+        product.backOffice("UPDATE referrals SET status = 'contacted' WHERE mobile = $1", [mobile]),
+    );
+    const application = await on("05", async () => {
+        await product.stranger.post("/auth/otp/request", { mobile });
+        const code = await product.lastCode(mobile);
+        const { body } = await product.stranger.post("/auth/otp/verify", { mobile, code });
+        const friend = clientOf(product.url, body.accessToken);
+        await friend.put("/me", {
+            fullName: "Test Friend",
+            dob: "1990-01-01",
+            pinCode: "600001",
+            state: "Tamil Nadu",
+        });
+        return (await friend.post("/applications", applicationOf({ shareWithReferrer: true })))
+            .body;
+    });
+    await on("09", () => setStatus(product, "applications", application, "approved", "Private"));
+    await on("12", () => setStatus(product, "applications", application, "disbursed"));
+
+    await button(page, "Refresh").click();
+    await expect(rows(page)).toContainText(/Disbursed.*Updated/);
+    await expect(referTab(page)).toHaveAccessibleName("Refer, 1 new");
+    await rows(page).click();
+    await expect(page.getByTestId("timeline").getByRole("listitem")).toHaveText([
+        /^Received2 Mar 2026/,
+        /^Contacted3 Mar 2026/,
+        /^Applied5 Mar 2026/,
+        /^Application: Approved9 Mar 2026/,
+        /^Disbursed12 Mar 2026/,
+    ]);
+    await expectAccessible(page);
+
+    await button(page, "Back").click();
+    await homeTab(page).click();
+    await expect(referTab(page)).toHaveAccessibleName("Refer");
+});
+
+test("500 referrals are counted, searched, exported and scrolled with few rows drawn", async ({
+    page,
+    product,
+}) => {
+    const referrer = await addPerson(product);
+    const statuses = ["received", "contacted", "applied", "disbursed", "closed"];
+    await addReferrals(product, referrer, 500, (index) => ({
+        status: statuses[index % 5],
+        createdAt: new Date(Date.now() - (500 - index) * 36 * 3_600_000),
+        ...(index === 0 && { name: "=Oldest, Friend" }),
+    }));
+    await openRefer(page, product, referrer);
+    await expect(page.getByRole("radio", { name: "Referred: 500" })).toBeVisible();
+    await expectAccessible(page);
+
+    const search = page.getByRole("searchbox");
+    await search.fill("oldest");
+    await expect(rows(page)).toHaveText([/=Oldest, Friend/]);
+    await expect(page.getByRole("radio", { name: "Referred: 1", exact: true })).toBeVisible();
+    await search.fill("");
+
+    const downloading = page.waitForEvent("download");
+    await button(page, "Export as CSV").click();
+    const lines = (await readFile(await (await downloading).path(), "utf8")).trim().split("\r\n");
+    expect(lines).toHaveLength(501);
+    expect(lines.at(-1)).toContain(`"'=Oldest, Friend"`);
+
+    await page.getByRole("radio", { name: "Disbursed: 100" }).click();
+    await expect(async () => {
+        await page.mouse.wheel(0, 3000);
+        expect(await page.getByText("Friend 4", { exact: true }).count()).toBe(1);
+    }).toPass({ intervals: [100] });
+    expect(await rows(page).count()).toBeLessThan(80);
+});
+
+test("an invitation is written in the chosen language, as text and as a one-page card", async ({
+    page,
+    product,
+    context,
+}) => {
+    await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+    const referrer = await addPerson(product);
+    const { body: referral } = await referrer.refer({ name: "<b>Kavya" });
+    const { appLink } = (await product.stranger.get("/lender")).body;
+    await openRefer(page, product, referrer);
+    await rows(page).click();
+    await button(page, "Invite").click();
+    await page.getByRole("radio", { name: "தமிழ்" }).click();
+    await button(page, "Send message").click();
+    await expect(page.getByText(/^Message copied/)).toBeVisible();
+    const message = await page.evaluate(() => navigator.clipboard.readText());
+    for (const part of ["வணக்கம் <b>Kavya!", `\n${appLink}\n`, referral.reference])
+        expect(message).toContain(part);
+    await expectAccessible(page);
+
+    await button(page, "Share as a card").click();
+    const card = await context.newPage();
+    await card.setContent(await page.locator("iframe").getAttribute("srcdoc"));
+    await expect(card.getByRole("heading", { level: 1 })).toHaveText("வணக்கம் <b>Kavya!");
+    for (const format of ["A4", "Letter"])
+        expect(String(await card.pdf({ format })).match(/\/Type \/Page\b/g)).toHaveLength(1);
+    expect(await product.lastCode(referral.mobile)).toBeUndefined();
+});
