@@ -1,6 +1,14 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { addDays, firstName, indiaMoment, quotaOn, referralQuota, stalledBefore, stalledDays } from "../src";
+import {
+    addDays,
+    firstName,
+    indiaMoment,
+    quotaOn,
+    referralQuota,
+    stalledBefore,
+    stalledDays,
+} from "../src";
 
 test.each([
     ["Asha Sample", "Asha"],
@@ -27,5 +35,11 @@ test("the server's cut-off and the app's count of days agree on what is stalled"
         const count = stalledDays({ status: "contacted", updatedAt: moved.toISOString() }, today);
         expect(count !== null).toBe(moved < stalledBefore(today));
     });
-    fc.assert(property, { seed: 6, examples: [[0, 6 * 24 * 60], [0, 6 * 24 * 60 + 1]] });
+    fc.assert(property, {
+        seed: 6,
+        examples: [
+            [0, 6 * 24 * 60],
+            [0, 6 * 24 * 60 + 1],
+        ],
+    });
 });

@@ -33,7 +33,11 @@ test("names each value that is out of range", async () => {
 
 test("keeps the draft through a refusal and a relaunch, and cannot be sent offline", async () => {
     await fillCarLoan();
-    fake.fail("POST /applications", { status: 422, code: "applicationOpen", fields: { product: "applicationOpen" } });
+    fake.fail("POST /applications", {
+        status: 422,
+        code: "applicationOpen",
+        fields: { product: "applicationOpen" },
+    });
     await press("Submit application");
     await screen.findByText("You already have an open application for this product.");
     await relaunch();

@@ -21,7 +21,9 @@ const expectRows = (...names) =>
     waitFor(() => {
         const rows = screen.queryAllByTestId("referral");
         expect(rows).toHaveLength(names.length);
-        names.forEach((name, index) => expect(rows[index]).toHaveTextContent(name, { exact: false }));
+        names.forEach((name, index) =>
+            expect(rows[index]).toHaveTextContent(name, { exact: false }),
+        );
     });
 
 async function fill(mobile, { consent = true } = {}) {
@@ -130,7 +132,9 @@ describe("tracking", () => {
         await waitFor(() => expect(shareTextFile).toHaveBeenCalled());
         const lines = shareTextFile.mock.lastCall[0].text.trim().split("\r\n");
         expect(lines).toHaveLength(122);
-        expect(lines.at(-1)).toBe("RF-BBBBB1,Oldest,91000 00001,Car loan,Received,,2027-01-20,,,,,2027-01-20");
+        expect(lines.at(-1)).toBe(
+            "RF-BBBBB1,Oldest,91000 00001,Car loan,Received,,2027-01-20,,,,,2027-01-20",
+        );
         await type("Search name or number", "oldest");
         await expectRows("Oldest");
         await phone.goOffline();
@@ -170,9 +174,15 @@ describe("a referral's detail", () => {
         status: "applied",
         createdAt: at("10"),
         updatedAt: at("18"),
-        timeline: [{ status: "received", at: at("10") }, { status: "applied", at: at("15") }],
+        timeline: [
+            { status: "received", at: at("10") },
+            { status: "applied", at: at("15") },
+        ],
         application: { stage: "docsRequired" },
-        applicationTimeline: [{ status: "submitted", at: at("15") }, { status: "docsRequired", at: at("18") }],
+        applicationTimeline: [
+            { status: "submitted", at: at("15") },
+            { status: "docsRequired", at: at("18") },
+        ],
     };
 
     test("opens offline from the list, with dates, who acts next and a call button", async () => {
