@@ -83,7 +83,7 @@ export async function readBook(trx: Database, dossiers: Dossier[], lock: boolean
         select mobile, full_name, dob, pin_code, state, edited_fields,
             array(select account_no from loans where customer_id = c.id) as account_nos
         from customers c where mobile = any (${mobiles}::text[])
-        ${lock ? sql`order by id for no key update` : sql``}
+        ${lock ? sql`order by mobile for no key update` : sql``}
     `.execute(trx);
 
     // Locked in a statement of its own, so that the next one sees what a rival has just committed.

@@ -25,6 +25,7 @@ export function unwrapped(text: string): string {
 
 export function identifier(maxLength: number): CellReader<string> {
     return (cell) => {
+        if (cell.length <= maxLength && /^[A-Za-z\d]+$/.test(cell)) return cell;
         const text = cell.replace(/\p{Cf}/gu, "");
         if (ROUNDED_NUMBER.test(text)) return ROUNDED;
         if (text.length > maxLength) return new Unreadable(`is over ${maxLength} characters`);

@@ -15,6 +15,12 @@ export interface Dossier {
     unreadable: Place[];
 }
 
+export interface Batch {
+    dossiers: Dossier[];
+    /** The share of the import that is done with this batch. */
+    done: number;
+}
+
 export interface Place {
     file: FileKind;
     line: number;
@@ -50,7 +56,7 @@ export class Dossiers {
         }
     }
 
-    *batches(): Generator<{ dossiers: Dossier[]; done: number }> {
+    *batches(): Generator<Batch> {
         this.endRun();
         let batch = new Map<string, Dossier>();
         let rows = 0;

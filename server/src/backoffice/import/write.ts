@@ -33,7 +33,7 @@ export async function writeBatch(trx: Database, batch: Changes[]): Promise<void>
         borrowers.filter(({ isNew }) => isNew).map(({ profile }) => profile),
         (given) => sql`
             insert into customers (mobile, full_name, dob, pin_code, state)
-            select * from ${given} ${PROFILE}`,
+            select * from ${given} ${PROFILE} order by mobile`,
     );
     await each(
         borrowers.filter(({ isNew }) => !isNew).map(({ profile }) => profile),
@@ -57,7 +57,7 @@ export async function writeBatch(trx: Database, batch: Changes[]): Promise<void>
             select id, "accountNo", (select id from customers c where c.mobile = given.mobile),
                 product, "sanctionedAmount", "ratePct", "tenureMonths", "disbursedOn", "assetRef",
                 "generatedFrom", "importedStatus", "importedClosedOn"
-            from ${given} ${LOAN}`,
+            from ${given} ${LOAN} order by "accountNo"`,
     );
     await each(
         known.flatMap(({ id, schedule }) => (schedule.rows ? { id } : [])),
