@@ -104,7 +104,8 @@ function planLoan(
     const circumstances = {
         today: survey.today,
         lastPaidOn: payments.added.at(-1)?.paidOn,
-        ledgerChanges: schedule.rows !== undefined || payments.reversed.length > 0,
+        rescheduled: schedule.rows !== undefined,
+        reverses: payments.reversed.length > 0,
     };
     const provenance: Provenance = {
         generatedFrom: schedule.generatedFrom,
@@ -120,7 +121,7 @@ function planLoan(
         provenance: known && !differingKey(provenance, known) ? undefined : provenance,
         schedule,
         payments,
-        status: row ? planStatus(row, known, circumstances, refuse) : {},
+        status: planStatus(row, known, circumstances, refuse),
     };
 }
 

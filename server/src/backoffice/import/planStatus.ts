@@ -15,7 +15,8 @@ interface Circumstances {
     today: Day;
     /** The date of the latest payment that this run adds. */
     lastPaidOn: Day | undefined;
-    ledgerChanges: boolean;
+    rescheduled: boolean;
+    reverses: boolean;
 }
 
 /**
@@ -23,11 +24,13 @@ interface Circumstances {
  * loan foreclosed since, nor close one that a bounced cheque has reopened.
  */
 export function planStatus(
-    { status, closedOn, disbursedOn, line }: Lined<LoanRow>,
+    row: Lined<LoanRow> | undefined,
     known: KnownLoan | undefined,
-    { today, lastPaidOn, ledgerChanges }: Circumstances,
+    { today, lastPaidOn, rescheduled, reverses }: Circumstances,
     refuse: Refuse,
 ): StatusPlan {
+    if (!row?.status && !row?.closedOn) return rescheduled ? keepEnded(known, today) : {};
+    const { status, closedOn, disbursedOn, line } = row;
     const ends = status === "closed" || status === "foreclosed";
     if (closedOn && !ends) {
         refuse("loans", line, "closed_on", "a closing date needs the status closed or foreclosed");
@@ -48,9 +51,14 @@ export function planStatus(
         return { note: `the file still says ${status}, but it has since become ${known.status}` };
     }
     const redated = isNews && closedOn !== null && closedOn !== known.closedOn;
-    // A longer schedule would reopen a loan that only its payments had closed.
-    if (ends && (redated || ledgerChanges)) {
-        return { change: { ...change, closedOn: redated ? closedOn : known.closedOn } };
-    }
-    return {};
+    if (redated) return { change };
+    return ends && (rescheduled || reverses)
+        ? keepEnded({ ...known, importedStatus: status }, today)
+        : {};
+}
+
+/** A loan that was paid up as well as marked closed would otherwise reopen when it owes more. */
+function keepEnded(known: KnownLoan | undefined, today: Day): StatusPlan {
+    if (known?.importedStatus !== "closed" || known.status !== "closed") return {};
+    return { change: { status: "closed", closedOn: known.closedOn, closedOnGuess: today } };
 }

@@ -1,0 +1,186 @@
+import { describe, expect, test } from "vitest";
+import { formatsOn } from "../../src/backoffice/import/formats";
+import { Spill } from "../../src/backoffice/import/spill";
+import { csvOf, loanRow, paymentRow, scheduleRows, useBackOffice } from "./support";
+
+const office = useBackOffice();
+
+describe("cells", () => {
+    const { loans } = formatsOn("2026-06-20");
+    test.each([
+        [
+            "disbursedOn",
+            "2026-03-05",
+            [
+                "05/03/2026",
+                "5-Mar-2026",
+                "5.3.26",
+                "05-MAR-26",
+                "5th March 2026",
+                "Mar 5, 2026",
+                "2026/3/5",
+                "20260305",
+                "05032026",
+                "2026-03-05 00:00:00",
+                "05/03/2026 4:10 PM",
+                "2026-03-04T18:30:00.000Z",
+                "Thursday, 5 March 2026",
+            ],
+        ],
+        ["firstDueDate", "2055-03-05", ["05/03/55"]],
+        ["dob", "1955-03-05", ["05/03/55"]],
+        ["dob", "2003-03-05", ["5-Mar-03"]],
+        [
+            "sanctionedAmount",
+            12_345_600,
+            ["₹1,23,456.00", "123,456", "Rs. 1,23,456/-", "123456.0", "123456.00"],
+        ],
+        ["ratePct", 12.5, ["12.5%", "12.50 %", "12.500000", "12.5% p.a."]],
+        ["ratePct", 0, ["0", "0.00%"]],
+        ["tenureMonths", 36, ["36.0", "36 months"]],
+        ["mobile", "9876543210", ["+91 98765 43210", "9876543210.0"]],
+        ["product", "tractor", ["Tractor Loan", "TRACTOR"]],
+        ["product", "homeRenovation", ["Home Renovation Mortgage Loan", "home_renovation"]],
+        ["state", "Tamil Nadu", ["TN", "TAMILNADU", "T.N."]],
+        ["state", "Jammu and Kashmir", ["J&K", "Jammu & Kashmir"]],
+        ["state", "Odisha", ["Orissa"]],
+    ])("%s %j", (field, value, spellings) => {
+        expect(spellings.map(loans[field].read)).toEqual(spellings.map(() => value));
+    });
+
+    test.each([
+        ["accountNo", "1.23E+15", "rounded"],
+        ["accountNo", "#N/A", "error"],
+        ["mobile", "9.88E+09", "rounded"],
+        ["disbursedOn", "46086", "format the column as a date"],
+        ["disbursedOn", "2026-02-29", "not a day"],
+        ["disbursedOn", "01/01/1900", "before 1950"],
+        ["dob", "05/03/15", "younger than 18"],
+        ["sanctionedAmount", "1234,50", "not an amount"],
+        ["sanctionedAmount", "10.005", "two decimals"],
+        ["ratePct", "61", "0 to 60"],
+        ["ratePct", "12.12345", "4 decimals"],
+        ["tenureMonths", "361", "1 to 360"],
+        ["fullName", "?????", "not a name"],
+    ])("%s %j is refused", (field, text, cause) => {
+        expect(loans[field].read(text).cause).toContain(cause);
+    });
+});
+
+describe("a file reads the same as a clean one", () => {
+    const reversed = (line) => line.split(",").reverse().join();
+    test.each([
+        ["BOM and CRLF", (text) => `\uFEFF${text.replaceAll("\n", "\r\n")}`],
+        ["CR", (text) => text.replaceAll("\n", "\r")],
+        ["semicolons", (text) => `sep=;\n${text.replaceAll(",", ";")}`],
+        ["tabs", (text) => text.replaceAll(",", "\t")],
+        ["quotes and spaces", (text) => text.replace(/[^,\n]+/g, ' "$&"')],
+        ["text cells", (text) => text.replace(/IMP\d+/, '="$&"').replace("600001", "'$&")],
+        [
+            "header case",
+            (text) => text.replace(/.*/, (line) => line.toUpperCase().replaceAll("_", " ")),
+        ],
+        ["column order", (text) => text.replace(/.+/g, reversed)],
+        ["extra columns", (text) => text.replace(/.+/g, 'branch,$&,"a\nnote",')],
+        [
+            "titles, gaps and totals",
+            (text) =>
+                `Loan book, "June\n\n${text.replace("\n", "\n,,,\n\n")}Total,,,,,,,30000\nPrinted on 20/06/2026\n${text.split("\n")[0]}`,
+        ],
+    ])("%s", async (_, saved) => {
+        const row = loanRow();
+        expect((await office.import({ loans: saved(csvOf([row])) })).out).toContain(
+            "added 1 ₹30,000",
+        );
+        const { status, out } = await office.import({ loans: [row] });
+        expect([status, out]).toEqual([0, expect.stringMatching(/unchanged 1[^]*0 changed/)]);
+    });
+
+    test("and faults name the line that an editor shows", async () => {
+        const rows = [loanRow({ note: "two\r\nlines" }), loanRow({ pin_code: "12" })];
+        const { err } = await office.import({ loans: `Title\r\n\r\n${csvOf(rows)}` });
+        expect(err).toContain("loans.csv line 6, column pin_code");
+    });
+});
+
+describe("a file that cannot be trusted stops the import before it writes", () => {
+    const onTheFifth = (row) =>
+        scheduleRows(row).map((r, at) => ({ ...r, due_date: `0${at + 2}/05/2026` }));
+    test.each([
+        [
+            "month-first",
+            (r) => ({
+                payments: ["02/05/2026", "03/25/2026"].map((paid_on) => paymentRow(r, { paid_on })),
+            }),
+            'line 3, column paid_on: "03/25/2026" is month-first',
+        ],
+        [
+            "month-first, all on the 5th",
+            (r) => ({ schedules: onTheFifth(r) }),
+            "the dates are month-first",
+        ],
+        [
+            "not UTF-8",
+            (r) => ({
+                payments: Buffer.from(csvOf([paymentRow(r, { mode: "chèque" })]), "latin1"),
+            }),
+            'save it as "CSV UTF-8"',
+        ],
+        [
+            "UTF-16",
+            (r) => ({ payments: Buffer.from(`\uFEFF${csvOf([paymentRow(r)])}`, "utf16le") }),
+            "not UTF-8",
+        ],
+        [
+            "the wrong file",
+            (r) => ({ payments: scheduleRows(r) }),
+            "no column for reference, paid_on, amount, mode",
+        ],
+        [
+            "a column twice",
+            (r) => ({ payments: [paymentRow(r, { Amount: "1" })] }),
+            "two columns are named amount",
+        ],
+        [
+            "an open quote",
+            (r) => ({
+                payments: csvOf([paymentRow(r), paymentRow(r)]).replace("cheque", '"cheque'),
+            }),
+            "line 2: a quote",
+        ],
+        [
+            "two open quotes",
+            (r) => ({
+                payments: csvOf([paymentRow(r), paymentRow(r)]).replaceAll("cheque", '"cheque'),
+            }),
+            "line 2: a quote",
+        ],
+        ["empty", () => ({ payments: "" }), "is empty"],
+    ])("%s", async (_, filesFor, message) => {
+        const row = loanRow();
+        const { status, err } = await office.import({ loans: [row], ...filesFor(row) });
+        expect([status, err]).toEqual([1, expect.stringContaining(message)]);
+        expect(await office.loan(row)).toBeUndefined();
+    });
+
+    test("missing", async () => {
+        expect((await office.run("import", "--loans", "nope.csv")).err).toContain("no such file");
+        expect((await office.run("import")).err).toContain("at least one");
+    });
+});
+
+test("the spill gives back every item under its key, in order, past its memory", () => {
+    const spill = new Spill();
+    const items = Array.from({ length: 3000 }, (_, at) => [
+        `key${at % 7}`,
+        at,
+        "₹".repeat(at % 500 ? 40 : 9000),
+    ]);
+    for (const item of items) spill.add(item[0], item);
+    const piles = [...spill.drain()].map((pile) => pile.items);
+    spill.close();
+    for (const [key] of items.slice(0, 7)) {
+        const own = (list) => list.filter((item) => item[0] === key);
+        expect(piles.map(own).filter((found) => found.length)).toEqual([own(items)]);
+    }
+});
