@@ -3,7 +3,6 @@ import {
     formatRupees,
     isOpenLoan,
     loanStanding,
-    maskAccountNo,
     MINIMUM_PAYMENT,
     parseRupees,
     paymentAmountProblem,
@@ -24,6 +23,7 @@ import { Card } from "../components/Card";
 import { DetailFrame } from "../components/DetailFrame";
 import { EmptyState } from "../components/EmptyState";
 import { InfoRow } from "../components/InfoPanel";
+import { useLoanName } from "../components/loans/useLoanName";
 import { Notice } from "../components/Notice";
 import { OfflineNotice } from "../components/OfflineNotice";
 import { AmountEntry } from "../components/pay/AmountEntry";
@@ -39,6 +39,7 @@ export default function PayEmiScreen(props: StackProps<"PayEmi">) {
     const { navigation, route } = props;
     const { loanId } = route.params;
     const { t } = useTranslation();
+    const nameOf = useLoanName();
     const query = useLoan(loanId);
     const lender = useLender().data;
     const canWrite = useCanWrite();
@@ -62,6 +63,7 @@ export default function PayEmiScreen(props: StackProps<"PayEmi">) {
     const problem = parsed === null ? "amountInvalid" : paymentAmountProblem(parsed, loan);
     const amount = problem ? null : parsed;
     const unavailable = lender?.onlinePayments === false;
+    const name = nameOf(loan);
 
     const handleType = (next: string) => {
         setTyped(next);
@@ -94,7 +96,7 @@ export default function PayEmiScreen(props: StackProps<"PayEmi">) {
     return (
         <DetailFrame
             title={t("pay.title")}
-            subtitle={`${t(`common.products.${loan.product}`)} · ${maskAccountNo(loan.accountNo)}`}
+            subtitle={`${name.title} · ${name.details}`}
             tray={canPay(loan) ? tray : undefined}
         >
             <SavedDataNotice query={query} />

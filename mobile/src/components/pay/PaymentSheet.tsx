@@ -1,4 +1,4 @@
-import { formatRupees, maskAccountNo, type Loan } from "@loan-account/core";
+import { formatRupees, type Loan } from "@loan-account/core";
 import { useIsFocused } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
 import { useEffect } from "react";
@@ -16,6 +16,7 @@ import { BigAmount } from "../BigAmount";
 import { Button } from "../Button";
 import { IconButton } from "../IconButton";
 import { InfoPanel, InfoRow } from "../InfoPanel";
+import { useLoanName } from "../loans/useLoanName";
 import { Notice } from "../Notice";
 import { OfflineNotice } from "../OfflineNotice";
 import { Overlay } from "../Overlay";
@@ -35,6 +36,7 @@ interface PaymentSheetProps {
 export function PaymentSheet({ loan, checkout, onSeePending }: PaymentSheetProps) {
     const { t } = useTranslation();
     const lender = useLender().data;
+    const name = useLoanName()(loan);
     const canWrite = useCanWrite();
     // A tapped reminder can open another screen above this one.
     const isFocused = useIsFocused();
@@ -64,10 +66,7 @@ export function PaymentSheet({ loan, checkout, onSeePending }: PaymentSheetProps
                 {step === "review" || step === "ordering" ? (
                     <InfoPanel>
                         {lender ? <InfoRow label={t("pay.sheet.to")} value={lender.name} /> : null}
-                        <InfoRow
-                            label={t(`common.products.${loan.product}`)}
-                            value={maskAccountNo(loan.accountNo)}
-                        />
+                        <InfoRow label={name.title} value={name.details} />
                         <InfoRow
                             label={t("pay.sheet.left")}
                             value={formatRupees(Math.max(0, loan.outstanding - amount))}
