@@ -68,6 +68,30 @@ create table referral_refusals (
 );
 create index on referral_refusals (customer_id);
 
+-- Erasing an account and signing up again must not renew the month's quota. Pruned after the month.
+create table erased_quotas (
+    mobile mobile_number not null,
+    used int not null,
+    erased_at timestamptz not null default app_now()
+);
+create index on erased_quotas (mobile);
+alter table erased_quotas enable row level security;
+create policy own on erased_quotas to app_customer
+    using (mobile = (select mobile from customers where id = current_customer()));
+grant select on erased_quotas to app_customer;
+
+create function keep_erased_quota() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+    insert into erased_quotas (mobile, used)
+    select old.mobile, count(*) from referrals
+    where referrer_id = old.id
+        and to_char(india_day(created_at), 'YYYY-MM') = to_char(india_day(app_now()), 'YYYY-MM')
+    having count(*) > 0;
+    return old;
+end $$;
+create trigger keep_quota before delete on customers for each row execute function keep_erased_quota();
+
 create function record_referral_status() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
@@ -228,6 +252,14 @@ create function api.matching_referrals(
             or (length(words) >= 4 and strpos(reference, upper(words)) > 0))
 $$;
 
+create function api.referrals_used(viewer uuid, month_start timestamptz) returns bigint
+language plpgsql stable as $$
+begin
+    return (select count(*) from referrals where referrer_id = viewer and created_at >= month_start)
+        + (select coalesce(sum(used), 0) from erased_quotas
+            where mobile = (select mobile from customers where id = viewer) and erased_at >= month_start);
+end $$;
+
 create function api.referral_json(r referrals) returns json language sql stable as $$
     select json_build_object(
         'id', r.id, 'reference', r.reference, 'referrerId', r.referrer_id, 'name', r.name,
@@ -275,7 +307,8 @@ declare
     viewer uuid := (enter_session(token_hash, moment)).customer;
 begin
     return (
-        select json_build_object('counts', counts, 'used', used, 'months', months, 'updatedAt', updated)
+        select json_build_object('counts', counts, 'months', months, 'updatedAt', updated,
+            'used', api.referrals_used(viewer, month_start))
         from (
             select count(*) as referred,
                 count(*) filter (where reached >= 'contacted') as contacted,
@@ -286,8 +319,7 @@ begin
                 count(*) filter (where status = 'closed') as closed
             from api.matching_referrals(viewer, from_moment, to_moment, words, digits)
         ) counts, (
-            select count(*) filter (where created_at >= month_start) as used,
-                coalesce(array_agg(distinct month order by month desc), '{}') as months,
+            select coalesce(array_agg(distinct month order by month desc), '{}') as months,
                 iso_instant(max(updated_at)) as updated
             from referrals, to_char(india_day(created_at), 'YYYY-MM') month
             where referrer_id = viewer

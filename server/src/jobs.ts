@@ -3,6 +3,7 @@ import { pruneSignIn } from "./auth/prune";
 import { pruneIdempotencyKeys } from "./http/idempotency";
 import { pruneGatewayExceptions } from "./payments/exceptions";
 import { recheckPayments } from "./payments/recheck";
+import { pruneErasedQuotas } from "./referrals/refer";
 import type { Services } from "./services";
 
 /** Background work. Every instance runs every job, so a job claims its rows in the database. */
@@ -12,7 +13,13 @@ export interface Job {
     run(services: Services, log: FastifyBaseLogger): Promise<unknown>;
 }
 
-const JOBS: Job[] = [pruneSignIn, recheckPayments, pruneGatewayExceptions, pruneIdempotencyKeys];
+const JOBS: Job[] = [
+    pruneErasedQuotas,
+    pruneSignIn,
+    recheckPayments,
+    pruneGatewayExceptions,
+    pruneIdempotencyKeys,
+];
 
 /** Gives a function that stops the jobs and waits for any that is running. */
 export function startJobs(services: Services, log: FastifyBaseLogger): () => Promise<void> {

@@ -85,13 +85,13 @@ function SharingSwitch({ application }: SharingSwitchProps) {
         <>
             <SettingsRow
                 label={t("applications.share", { name: application.referrerFirstName })}
-                detail={t("applications.shareNote")}
                 disabled={!canWrite || sharing.isPending}
                 toggle={{
                     value: application.shareWithReferrer,
                     onChange: (value) => sharing.mutate(value),
                 }}
             />
+            <AppText variant="small">{t("applications.shareNote")}</AppText>
             <OfflineNotice />
             {canWrite && sharing.error ? (
                 <Notice tone="danger" message={errorText(t, sharing.error)} />

@@ -9,6 +9,7 @@ import { asCustomer } from "../db/scope";
 import type { Viewer } from "../http/access";
 import { ApiError, refusal } from "../http/errors";
 import { createOnce, type Attempt } from "../http/idempotency";
+import type { Job } from "../jobs";
 import { monthStart, readReferral } from "./reads";
 
 type Friend = z.output<typeof newReferralSchema>;
@@ -48,10 +49,11 @@ async function admit(trx: Database, viewer: Viewer, ownMobile: string, friend: F
 
     // Before the duplicate check, or a spent quota would let numbers be tried for nothing.
     const { used } = await trx
-        .selectFrom("referrals")
-        .select((row) => row.fn.countAll<number>().as("used"))
-        .where("referrerId", "=", viewer.customerId)
-        .where("createdAt", ">=", monthStart(viewer.now).toISOString())
+        .selectNoFrom(
+            sql<number>`api.referrals_used(${viewer.customerId}, ${monthStart(viewer.now)})`.as(
+                "used",
+            ),
+        )
         .executeTakeFirstOrThrow();
     if (used >= REFERRALS_PER_MONTH) throw refusal("quota", "referralLimit");
 
@@ -92,3 +94,13 @@ async function countRefusal(trx: Database, viewer: Viewer): Promise<void> {
         .execute();
     await trx.insertInto("referralRefusals").values({ customerId, refusedAt: now }).execute();
 }
+
+export const pruneErasedQuotas: Job = {
+    name: "prune erased quotas",
+    everySeconds: 3600,
+    run: ({ db, clock }) =>
+        db
+            .deleteFrom("erasedQuotas")
+            .where("erasedAt", "<", monthStart(clock.now()).toISOString())
+            .execute(),
+};

@@ -30,5 +30,6 @@ export interface ReferralTables {
         remark: string | null;
         stage: ApplicationStatus | null;
     };
+    erasedQuotas: { mobile: string; used: number; erasedAt: DefaultTimestamp };
     referralRefusals: { customerId: string; refusedAt: Timestamp };
 }

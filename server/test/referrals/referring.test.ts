@@ -1,7 +1,9 @@
-import { referralMatcher } from "@loan-account/core";
+import { REFERRAL_STATUSES, referralMatcher } from "@loan-account/core";
 import { referralSchema } from "@loan-account/core/schemas";
 import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
-import { REFUSALS_PER_WINDOW } from "../../src/referrals/refer";
+import { asServer } from "../../src/db/scope";
+import { addSampleReferrals } from "../../src/demo/sampleReferrals";
+import { pruneErasedQuotas, REFUSALS_PER_WINDOW } from "../../src/referrals/refer";
 import { startProduct } from "../support/product";
 import { addPerson, addReferrals, setStatus } from "../support/referrals";
 
@@ -73,6 +75,35 @@ test("with the quota spent, a referred number and a new one get the same answer"
     const { body } = await referrer.refer();
     expect(body.code).toBe("referralLimit");
     expect((await referrer.refer({ mobile })).body).toEqual(body);
+});
+
+test("erasing the account and returning does not renew the quota", async () => {
+    const eraseAndReturn = async () => {
+        expect((await (await product.signIn(referrer)).delete("/me")).body.request).toBeNull();
+        referrer = await addPerson(product, { mobile: referrer.mobile });
+    };
+    await addReferrals(product, referrer, 19);
+    await eraseAndReturn();
+    expect((await referrer.refer()).status).toBe(201);
+    await eraseAndReturn();
+    await pruneErasedQuotas.run(product.services);
+    expect((await referrer.refer()).body.code).toBe("referralLimit");
+    expect(await summary()).toMatchObject({ counts: { referred: 0 }, quota: { used: 20 } });
+
+    product.clock.set("2027-04-01T00:00:00+05:30");
+    expect((await referrer.refer()).status).toBe(201);
+    await pruneErasedQuotas.run(product.services);
+    expect(await product.db.selectFrom("erasedQuotas").selectAll().execute()).toEqual([]);
+});
+
+test("the sample referrer has every status, and some news", async () => {
+    await asServer(product.db, product.clock.now(), (trx) =>
+        addSampleReferrals(trx, referrer.id, product.today()),
+    );
+    expect(new Set((await readAll({})).map(({ status }) => status))).toEqual(
+        new Set(REFERRAL_STATUSES),
+    );
+    expect((await summary()).counts).toMatchObject({ unseen: 3, stalled: 2 });
 });
 
 test("too many refusals stop every number for an hour, but not a retry", async () => {

@@ -2,25 +2,18 @@ import { FUNNEL_STAGES, type FunnelStage } from "@loan-account/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { radius, space, useStyles, type Theme, type Tone } from "../../theme";
+import { radius, space, useStyles, type Theme } from "../../theme";
 import { AppText } from "../AppText";
 import { Card } from "../Card";
 import { Choice } from "../Choice";
 import { ProgressBar } from "../ProgressBar";
-
-const TONES: Record<FunnelStage, Tone> = {
-    referred: "primary",
-    contacted: "primary",
-    applied: "warning",
-    disbursed: "success",
-};
 
 // Below this width, at normal text size, the stages go two by two. Tamil's words always need that.
 const ONE_ROW_FROM = 350;
 
 interface FunnelProps {
     counts: Record<FunnelStage, number>;
-    stage: FunnelStage;
+    stage: FunnelStage | undefined;
     onChange: (stage: FunnelStage) => void;
 }
 
@@ -58,7 +51,7 @@ export function Funnel({ counts, stage: chosen, onChange }: FunnelProps) {
                             <ProgressBar
                                 label={label}
                                 value={counts[stage] / counts.referred}
-                                tone={TONES[stage]}
+                                tone={stage === "disbursed" ? "success" : "primary"}
                             />
                         </View>
                     </Choice>

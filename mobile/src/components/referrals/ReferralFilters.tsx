@@ -71,7 +71,7 @@ export function ReferralFilters({ list, filter, onChange }: ReferralFiltersProps
             />
             <Funnel
                 counts={counts}
-                stage={stage ?? "referred"}
+                stage={only ? undefined : (stage ?? "referred")}
                 onChange={(next) =>
                     onChange({ q, month, stage: next === "referred" ? undefined : next })
                 }

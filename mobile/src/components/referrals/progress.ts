@@ -17,7 +17,7 @@ import type { TimelineStep } from "../Timeline";
 export const REFERRAL_TONES: Record<ReferralStatus, Tone> = {
     received: "neutral",
     contacted: "primary",
-    applied: "warning",
+    applied: "primary",
     disbursed: "success",
     closed: "neutral",
 };

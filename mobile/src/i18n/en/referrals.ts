@@ -44,8 +44,8 @@ export const referrals = {
         savedOnly: "Only the referrals saved on this phone were searched. There may be more.",
     },
     who: {
-        lender: "Next: the lender",
-        friend: "Next: {{name}}",
+        lender: "Our team acts next",
+        friend: "{{name}} acts next",
         nobody: "Nothing more to do",
     },
     next: {

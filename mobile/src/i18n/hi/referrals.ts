@@ -46,8 +46,8 @@ export const referrals: Strings["referrals"] = {
         savedOnly: "सिर्फ़ इस फ़ोन में सहेजे गए रेफ़रल खोजे गए हैं। और भी हो सकते हैं।",
     },
     who: {
-        lender: "अगला कदम: ऋणदाता",
-        friend: "अगला कदम: {{name}}",
+        lender: "अगला कदम हमारी टीम का",
+        friend: "अगला कदम {{name}} का",
         nobody: "अब कुछ करना बाकी नहीं",
     },
     next: {
