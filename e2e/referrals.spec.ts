@@ -123,6 +123,8 @@ test("500 referrals are counted, searched, exported and scrolled with few rows d
     await expectAccessible(page);
 
     const search = page.getByRole("searchbox");
+    await search.fill("f");
+    await expect.poll(async () => (await search.boundingBox()).y).toBeLessThan(200);
     await search.fill("oldest");
     await expect(rows(page)).toHaveText([/=Oldest, Friend/]);
     await expect(page.getByRole("radio", { name: "Referred: 1", exact: true })).toBeVisible();

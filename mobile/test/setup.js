@@ -10,3 +10,15 @@ jest.mock(
 );
 
 require("../src/i18n");
+
+// A search's query waits five minutes to be forgotten, which must not keep Jest running.
+require("@tanstack/react-query").timeoutManager.setTimeoutProvider({
+    setTimeout: (callback, delay) => {
+        const timer = setTimeout(callback, delay);
+        timer.unref?.();
+        return timer;
+    },
+    clearTimeout: (timer) => clearTimeout(timer),
+    setInterval: (callback, delay) => setInterval(callback, delay),
+    clearInterval: (timer) => clearInterval(timer),
+});

@@ -25,7 +25,7 @@ export default function ApplicationDetailScreen({ route }: StackProps<"Applicati
     const query = useApplication(route.params.applicationId);
 
     return (
-        <DetailFrame title={t("applications.detailTitle")} onRefresh={query.refetch}>
+        <DetailFrame title={t("applications.application")} onRefresh={query.refetch}>
             <QueryView query={query}>
                 {(application) => (
                     <>

@@ -3,9 +3,9 @@ import { useQueryClient } from "@tanstack/react-query";
 import SearchX from "lucide-react-native/icons/search-x";
 import Share2 from "lucide-react-native/icons/share-2";
 import Users from "lucide-react-native/icons/users";
-import { useCallback, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, type FlatList } from "react-native";
 
 import { useRefreshOnFocus } from "../api";
 import { useLender } from "../api/lender";
@@ -53,6 +53,18 @@ export default function ReferScreen({ navigation }: TabProps<"Refer">) {
     );
     const handleInvite = useCallback((referral?: Referral) => setInviting({ referral }), []);
 
+    const listRef = useRef<FlatList<Referral>>(null);
+    const headerRef = useRef<View>(null);
+    const searchRef = useRef<View>(null);
+    const handleFilter = (next: ReferralFilter) => {
+        setFilter(next);
+        if (!next.q || filter.q || !headerRef.current) return;
+        // Lifts the search field, or the keyboard would cover what it finds.
+        searchRef.current?.measureLayout(headerRef.current, (_x, offset) =>
+            listRef.current?.scrollToOffset({ offset }),
+        );
+    };
+
     const isUnanswered = list.isPartial && (source.isError || source.isPaused);
     const empty = isFiltered(filter) ? (
         <EmptyState
@@ -84,6 +96,7 @@ export default function ReferScreen({ navigation }: TabProps<"Refer">) {
                 }}
                 onRefresh={refresh}
                 list={{
+                    ref: listRef,
                     data: rows,
                     keyExtractor: ({ id }) => id,
                     renderItem: ({ item, index }) => (
@@ -105,11 +118,18 @@ export default function ReferScreen({ navigation }: TabProps<"Refer">) {
                     ...pagingProps(source),
                 }}
             >
-                <SavedDataNotice query={all} />
-                <ReferPanel summary={summary} onInvite={handleInvite} />
-                {all.data?.length ? (
-                    <ReferralFilters list={list} filter={filter} onChange={setFilter} />
-                ) : null}
+                <View ref={headerRef} style={layout.looseStack}>
+                    <SavedDataNotice query={all} />
+                    <ReferPanel summary={summary} onInvite={handleInvite} />
+                    {all.data?.length ? (
+                        <ReferralFilters
+                            list={list}
+                            filter={filter}
+                            onChange={handleFilter}
+                            searchRef={searchRef}
+                        />
+                    ) : null}
+                </View>
                 {isUnanswered ? (
                     <Notice
                         tone="warning"

@@ -41,7 +41,7 @@ export async function addPerson(product, fields = {}) {
 }
 
 /** Referrals straight into the database, past the monthly limit. */
-export function addReferrals(product, referrer, count, fieldsOf = (_index) => ({})) {
+export function addReferrals(product, referrer, count, fieldsOf = () => ({})) {
     const rows = Array.from({ length: count }, (_, index) => ({
         referrerId: referrer.id,
         name: `Friend ${index + 1}`,

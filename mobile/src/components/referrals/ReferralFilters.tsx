@@ -2,7 +2,7 @@ import { REFERRAL_GROUPS, type ReferralFilter } from "@loan-account/core";
 import { useMutation } from "@tanstack/react-query";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Download from "lucide-react-native/icons/download";
-import { useState } from "react";
+import { useState, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -28,10 +28,11 @@ interface ReferralFiltersProps {
     list: ReferralList;
     filter: ReferralFilter;
     onChange: (filter: ReferralFilter) => void;
+    searchRef: Ref<View>;
 }
 
 /** A stage and a chip replace each other, so the count on either is the number of rows. */
-export function ReferralFilters({ list, filter, onChange }: ReferralFiltersProps) {
+export function ReferralFilters({ list, filter, onChange, searchRef }: ReferralFiltersProps) {
     const { t } = useTranslation();
     const dates = useDates();
     const toast = useToast();
@@ -76,7 +77,7 @@ export function ReferralFilters({ list, filter, onChange }: ReferralFiltersProps
                     onChange({ q, month, stage: next === "referred" ? undefined : next })
                 }
             />
-            <View style={styles.search}>
+            <View ref={searchRef} style={styles.search}>
                 <View style={layout.fill}>
                     <SearchField
                         label={t("referrals.list.search")}

@@ -5,7 +5,7 @@ export const applications = {
     alreadyOpen: "You have an open application",
     yours: "Your applications",
     none: "No applications yet. Choose a loan above to start one.",
-    detailTitle: "Application",
+    application: "Application",
     amount: "Loan amount",
     tenureMonths: "Tenure in months",
     monthlyIncome: "Monthly income",

@@ -7,7 +7,7 @@ export const applications: Strings["applications"] = {
     alreadyOpen: "आपका एक आवेदन चल रहा है",
     yours: "आपके आवेदन",
     none: "अभी कोई आवेदन नहीं। शुरू करने के लिए ऊपर कोई लोन चुनें।",
-    detailTitle: "आवेदन",
+    application: "आवेदन",
     amount: "लोन की रकम",
     tenureMonths: "अवधि (महीनों में)",
     monthlyIncome: "मासिक आय",

@@ -7,7 +7,7 @@ export const applications: Strings["applications"] = {
     alreadyOpen: "ஒரு விண்ணப்பம் நிலுவையில் உள்ளது",
     yours: "உங்கள் விண்ணப்பங்கள்",
     none: "இன்னும் விண்ணப்பம் இல்லை. தொடங்க மேலே ஒரு கடனைத் தேர்ந்தெடுங்கள்.",
-    detailTitle: "விண்ணப்பம்",
+    application: "விண்ணப்பம்",
     amount: "கடன் தொகை",
     tenureMonths: "காலம் (மாதங்களில்)",
     monthlyIncome: "மாத வருமானம்",
