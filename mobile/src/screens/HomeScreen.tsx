@@ -56,11 +56,11 @@ export default function HomeScreen({ navigation }: TabProps<"Home">) {
         },
         [navigation],
     );
-    const handlePayPressing = () => {
+    const handlePayPressing = useCallback(() => {
         const [first, second] = toPay;
         if (second) setChoosing(true);
         else if (first) handlePay(first.loan.id);
-    };
+    }, [toPay, handlePay]);
 
     const renderRow = ({ item }: { item: HomeRow }) =>
         item === FOLD ? (

@@ -1,38 +1,18 @@
-import { formatRupees, isOpenLoan, loanStanding } from "@loan-account/core";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
-import FileText from "lucide-react-native/icons/file-text";
-import ReceiptIndianRupee from "lucide-react-native/icons/receipt-indian-rupee";
-import { useDeferredValue } from "react";
+import { isOpenLoan } from "@loan-account/core";
+import { useCallback, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { useRefreshOnFocus } from "../api";
 import { useInstalments, useLedger, useLoan } from "../api/loans";
 import { together } from "../api/together";
 import { DetailFrame } from "../components/DetailFrame";
-import { BalanceCard } from "../components/loans/BalanceCard";
-import { BalanceChart } from "../components/loans/BalanceChart";
-import { LoanHistory } from "../components/loans/LoanHistory";
-import { LoanTiles } from "../components/loans/LoanTiles";
-import { OwedCard } from "../components/loans/OwedCard";
-import { PaidCard } from "../components/loans/PaidCard";
+import { LoanBreakdown } from "../components/loans/LoanBreakdown";
+import { LoanOverview, type LoanLink } from "../components/loans/LoanOverview";
 import { PayAction } from "../components/loans/PayAction";
-import { TermsCard } from "../components/loans/TermsCard";
 import { useLoanName } from "../components/loans/useLoanName";
-import { Notice } from "../components/Notice";
 import { QueryPlaceholder, SavedDataNotice } from "../components/QueryView";
-import { SectionHeading } from "../components/SectionHeading";
-import { SettingsRow } from "../components/SettingsRow";
 import type { StackProps } from "../navigation/routes";
 import { useToday } from "../session";
-import { space } from "../theme";
-import { balanceCurve } from "../utils/balanceCurve";
-
-const LINKS = [
-    { route: "Schedule", icon: CalendarDays },
-    { route: "PaymentHistory", icon: ReceiptIndianRupee },
-    { route: "Statement", icon: FileText },
-] as const;
 
 export default function LoanDetailScreen({ navigation, route }: StackProps<"LoanDetail">) {
     const { loanId } = route.params;
@@ -46,6 +26,19 @@ export default function LoanDetailScreen({ navigation, route }: StackProps<"Loan
     // The first screenful is painted before the cards below it are built.
     const showAll = useDeferredValue(true, false);
 
+    const handleOpen = useCallback(
+        (link: LoanLink) => navigation.navigate(link, { loanId }),
+        [navigation, loanId],
+    );
+    const handleAskToClose = useCallback(
+        () => navigation.navigate("NewRequest", { loanId, category: "nocClosure" }),
+        [navigation, loanId],
+    );
+    const handleAskAboutCredit = useCallback(
+        () => navigation.navigate("NewRequest", { loanId, category: "paymentIssue" }),
+        [navigation, loanId],
+    );
+
     const loan = query.data;
     const everything = together(query, ledger, instalments);
     if (!loan) {
@@ -55,12 +48,6 @@ export default function LoanDetailScreen({ navigation, route }: StackProps<"Loan
             </DetailFrame>
         );
     }
-
-    const standing = loanStanding(loan, today);
-    const handleAskToClose = () =>
-        navigation.navigate("NewRequest", { loanId, category: "nocClosure" });
-    const handleAskAboutCredit = () =>
-        navigation.navigate("NewRequest", { loanId, category: "paymentIssue" });
 
     return (
         <DetailFrame
@@ -78,56 +65,24 @@ export default function LoanDetailScreen({ navigation, route }: StackProps<"Loan
             }
         >
             <SavedDataNotice query={everything.data ? everything : query} />
-            <BalanceCard loan={loan} standing={standing} />
-            {loan.credit > 0 ? (
-                <Notice
-                    tone="success"
-                    message={t("loans.detail.credit", { amount: formatRupees(loan.credit) })}
-                    action={{
-                        label: t("loans.detail.askAboutCredit"),
-                        onPress: handleAskAboutCredit,
-                    }}
-                />
-            ) : null}
-            <LoanTiles loan={loan} standing={standing} />
-            <View style={styles.links}>
-                {LINKS.map(({ route, icon }) => (
-                    <SettingsRow
-                        key={route}
-                        icon={icon}
-                        label={t(`loans.links.${route}`)}
-                        onPress={() => navigation.navigate(route, { loanId })}
-                    />
-                ))}
-            </View>
+            <LoanOverview
+                loan={loan}
+                today={today}
+                onAskAboutCredit={handleAskAboutCredit}
+                onOpen={handleOpen}
+            />
             {showAll ? (
                 <>
-                    <OwedCard loan={loan} standing={standing} onAskToClose={handleAskToClose} />
-                    <PaidCard loan={loan} />
-                    <TermsCard loan={loan} />
-                    {ledger.data && instalments.data ? (
-                        <>
-                            <BalanceChart
-                                loan={loan}
-                                curve={balanceCurve(
-                                    loan,
-                                    ledger.data.payments,
-                                    instalments.data,
-                                    today,
-                                )}
-                            />
-                            <LoanHistory events={ledger.data.history} />
-                        </>
-                    ) : (
-                        <>
-                            <SectionHeading title={t("loans.history.title")} />
-                            <QueryPlaceholder query={everything} />
-                        </>
-                    )}
+                    <LoanBreakdown
+                        loan={loan}
+                        today={today}
+                        ledger={ledger.data}
+                        instalments={instalments.data}
+                        onAskToClose={handleAskToClose}
+                    />
+                    <QueryPlaceholder query={everything} />
                 </>
             ) : null}
         </DetailFrame>
     );
 }
-
-const styles = StyleSheet.create({ links: { gap: space.sm } });

@@ -3,6 +3,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 
+import { useDates } from "../../i18n/dates";
 import { useCanWrite } from "../../session";
 import { layout } from "../../styles";
 import { space, useStyles, type Theme } from "../../theme";
@@ -28,6 +29,7 @@ export const LoanCard = memo(function LoanCard({ entry, onOpen, onPay }: LoanCar
     const { t } = useTranslation();
     const styles = useStyles(makeStyles);
     const words = useLoanWords();
+    const dates = useDates();
     const canWrite = useCanWrite();
     const { loan, standing } = entry;
     const name = useLoanName()(loan);
@@ -64,15 +66,24 @@ export const LoanCard = memo(function LoanCard({ entry, onOpen, onPay }: LoanCar
                 {open ? (
                     <View style={styles.balance}>
                         <View style={layout.spread}>
-                            <AppText variant="section">{formatRupees(loan.outstanding)}</AppText>
+                            <View style={styles.amount}>
+                                <AppText variant="section">
+                                    {formatRupees(loan.outstanding)}
+                                </AppText>
+                                <AppText variant="caption">{t("loans.home.outstanding")}</AppText>
+                            </View>
                             <View>
                                 <LoanStatusPill status={standing.status} />
                             </View>
                         </View>
                         <ProgressBar value={loanTotals(loan).repaidShare} label={progress} />
                         <View style={layout.spread}>
-                            <AppText variant="caption">{t("loans.outstanding")}</AppText>
                             <AppText variant="caption">{progress}</AppText>
+                            <AppText variant="caption">
+                                {t("loans.home.ends", {
+                                    month: dates.shortMonthYear(loan.lastDueDate),
+                                })}
+                            </AppText>
                         </View>
                     </View>
                 ) : null}
@@ -106,9 +117,16 @@ const makeStyles = ({ colors }: Theme) =>
         card: { padding: 0, gap: 0 },
         summary: { padding: space.lg, paddingBottom: space.md, gap: space.md },
         balance: { gap: 6 },
+        amount: {
+            flexDirection: "row",
+            flexWrap: "wrap",
+            flexShrink: 1,
+            alignItems: "baseline",
+            columnGap: 6,
+        },
         divided: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.border },
-        footer: { marginHorizontal: space.lg, paddingBottom: space.md },
-        sentence: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+        footer: { marginHorizontal: space.lg, paddingBottom: space.md, rowGap: space.sm },
+        sentence: { flexGrow: 100, flexShrink: 1, flexBasis: 150 },
         pressing: { fontWeight: "600" },
-        pay: { minWidth: 80 },
+        pay: { flexGrow: 1, minWidth: 80 },
     });

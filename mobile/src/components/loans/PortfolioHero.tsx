@@ -1,4 +1,6 @@
 import { formatRupees } from "@loan-account/core";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -20,7 +22,7 @@ interface PortfolioHeroProps {
 }
 
 /** What to pay and by when, across all loans. */
-export function PortfolioHero({ portfolio, onPay }: PortfolioHeroProps) {
+export const PortfolioHero = memo(function PortfolioHero({ portfolio, onPay }: PortfolioHeroProps) {
     const { t } = useTranslation();
     const words = useLoanWords();
     const canWrite = useCanWrite();
@@ -55,7 +57,7 @@ export function PortfolioHero({ portfolio, onPay }: PortfolioHeroProps) {
                     </AppText>
                     {overdueSince ? (
                         <StatusPill
-                            tone="danger"
+                            icon={TriangleAlert}
                             label={t("loans.emis", { count: overdueCount })}
                         />
                     ) : (
@@ -97,7 +99,7 @@ export function PortfolioHero({ portfolio, onPay }: PortfolioHeroProps) {
             ) : null}
         </GradientCard>
     );
-}
+});
 
 const styles = StyleSheet.create({
     figures: { paddingTop: space.md, borderTopWidth: 1, borderColor: onGradient.line },

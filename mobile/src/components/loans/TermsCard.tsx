@@ -39,6 +39,8 @@ export function TermsCard({ loan }: TermsCardProps) {
                     value={t("loans.detail.months", { count: loan.tenureMonths })}
                 />
                 <InfoRow label={t("loans.detail.emi")} value={formatRupees(loan.emiAmount)} />
+            </Card>
+            <Card testID="cost">
                 <Sum
                     parts={[
                         { label: t("loans.detail.sanctioned"), amount: loan.sanctionedAmount },

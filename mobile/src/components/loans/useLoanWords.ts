@@ -14,7 +14,9 @@ export function useLoanWords() {
     const today = useToday();
 
     const isNear = (day: Day) => Math.abs(daysBetween(today, day)) <= YEAR_OBVIOUS_WITHIN_DAYS;
-    const date = (day: Day) => (isNear(day) ? dates.dayMonth(day) : dates.long(day));
+    // A no-break space keeps the day with its month.
+    const date = (day: Day) =>
+        (isNear(day) ? dates.dayMonth(day) : dates.long(day)).replace(" ", "\u00A0");
     const shortDate = (day: Day) => (isNear(day) ? dates.shortDayMonth(day) : dates.short(day));
 
     function dueIn(day: Day): string {

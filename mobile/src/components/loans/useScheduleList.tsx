@@ -25,7 +25,7 @@ export function useScheduleList({
 }: ScheduleListOptions): FrameProps<ScheduleLine>["list"] {
     const { width, height, fontScale } = useWindowDimensions();
     const ref = useRef<FlatList<ScheduleLine>>(null);
-    const [hasScrolled, setHasScrolled] = useState(false);
+    const [reachedTop, setReachedTop] = useState(false);
     const sizes = useMemo(() => scheduleLayout(width, fontScale), [width, fontScale]);
     const lines = useMemo(() => withYearHeadings(entries), [entries]);
 
@@ -55,9 +55,12 @@ export function useScheduleList({
             length: sizes[lines[index]?.kind ?? "instalment"],
         }),
         // While this is set, react-native-web draws nothing new after a jump to the very top.
-        initialScrollIndex: hasScrolled ? undefined : start,
-        onScroll: () => setHasScrolled(true),
+        initialScrollIndex: reachedTop ? undefined : start,
+        onScroll: ({ nativeEvent }) => {
+            if (nativeEvent.contentOffset.y <= 0) setReachedTop(true);
+        },
         initialNumToRender: Math.ceil(height / sizes.instalment) - 1,
+        maxToRenderPerBatch: 6,
         windowSize: 5,
         renderItem: ({ item }) =>
             item.kind === "year" ? (

@@ -52,6 +52,8 @@ export const loans: Strings["loans"] = {
         pay: "चुकाएँ",
         payLoan: "चुकाएँ: {{loan}}",
         whichLoan: "पहले कौन सा लोन?",
+        outstanding: "बकाया",
+        ends: "{{month}} तक",
         yourLoans: "आपके लोन",
         running: "{{count}} चालू",
         showClosed_one: "{{count}} बंद लोन दिखाएँ",

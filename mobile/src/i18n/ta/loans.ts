@@ -52,6 +52,8 @@ export const loans: Strings["loans"] = {
         pay: "செலுத்து",
         payLoan: "செலுத்து: {{loan}}",
         whichLoan: "முதலில் எந்தக் கடன்?",
+        outstanding: "நிலுவை",
+        ends: "{{month}} வரை",
         yourLoans: "உங்கள் கடன்கள்",
         running: "{{count}} நடப்பில்",
         showClosed_one: "முடிந்த {{count}} கடனைக் காட்டு",

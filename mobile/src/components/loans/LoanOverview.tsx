@@ -1,0 +1,64 @@
+import { formatRupees, loanStanding, type Day, type Loan } from "@loan-account/core";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import FileText from "lucide-react-native/icons/file-text";
+import ReceiptIndianRupee from "lucide-react-native/icons/receipt-indian-rupee";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { space } from "../../theme";
+import { Notice } from "../Notice";
+import { SettingsRow } from "../SettingsRow";
+import { BalanceCard } from "./BalanceCard";
+import { LoanTiles } from "./LoanTiles";
+
+const LINKS = [
+    { route: "Schedule", icon: CalendarDays },
+    { route: "PaymentHistory", icon: ReceiptIndianRupee },
+    { route: "Statement", icon: FileText },
+] as const;
+
+export type LoanLink = (typeof LINKS)[number]["route"];
+
+interface LoanOverviewProps {
+    loan: Loan;
+    today: Day;
+    onOpen: (link: LoanLink) => void;
+    onAskAboutCredit: () => void;
+}
+
+/** The first screenful of Loan Detail. */
+export const LoanOverview = memo(function LoanOverview({
+    loan,
+    today,
+    onOpen,
+    onAskAboutCredit,
+}: LoanOverviewProps) {
+    const { t } = useTranslation();
+    const standing = loanStanding(loan, today);
+    return (
+        <>
+            <BalanceCard loan={loan} standing={standing} />
+            {loan.credit > 0 ? (
+                <Notice
+                    tone="success"
+                    message={t("loans.detail.credit", { amount: formatRupees(loan.credit) })}
+                    action={{ label: t("loans.detail.askAboutCredit"), onPress: onAskAboutCredit }}
+                />
+            ) : null}
+            <LoanTiles loan={loan} standing={standing} />
+            <View style={styles.links}>
+                {LINKS.map(({ route, icon }) => (
+                    <SettingsRow
+                        key={route}
+                        icon={icon}
+                        label={t(`loans.links.${route}`)}
+                        onPress={() => onOpen(route)}
+                    />
+                ))}
+            </View>
+        </>
+    );
+});
+
+const styles = StyleSheet.create({ links: { gap: space.sm } });

@@ -1,0 +1,195 @@
+import { rupees } from "@loan-account/core";
+import { screen, waitFor, within } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+
+import { addLoan, addPayment, fake, phone, renderApp, renderScreen, setNow } from "../../test/app";
+import { press } from "../../test/signIn";
+import { navigationRef } from "../navigation/routes";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+
+const PARTS = ["instalments", "ledger", "payments"].map((part) => `GET /loans/:id/${part}`);
+const partsSent = () => PARTS.flatMap((route) => fake.sent(route));
+const button = (name) => screen.queryByRole("button", { name });
+const route = () => navigationRef.getCurrentRoute();
+const openLoan = (loan) => renderScreen("LoanDetail", { loanId: loan.id });
+
+async function expectText(testID, ...texts) {
+    const element = await screen.findByTestId(testID);
+    for (const text of texts) expect(element).toHaveTextContent(text, { exact: false });
+}
+
+beforeEach(() => setNow("2027-01-06T10:00:00+05:30"));
+
+describe("Home", () => {
+    test("sends a prospect to Apply", async () => {
+        await renderApp();
+        await screen.findByText("No loans yet");
+        await press("Apply for a loan");
+        expect(route().name).toBe("Apply");
+    });
+
+    test("sums the loans, puts overdue first and folds closed ones away", async () => {
+        addLoan(fake.db, { firstDueDate: "2027-01-10", assetRef: "SOON" });
+        const late = addLoan(fake.db, { firstDueDate: "2026-12-05", assetRef: "LATE" });
+        addPayment(fake.db, addLoan(fake.db, { tenureMonths: 1, assetRef: "DONE" }));
+        await renderApp();
+
+        await expectText(
+            "portfolio",
+            "Overdue now2 EMIs₹25,000",
+            "Due in 7 days₹12,500Next due date10 JanOutstanding₹3,00,000",
+        );
+        expect(screen.getAllByTestId("loan-card")[0]).toHaveTextContent(
+            /LATE · ••••1002.*2 EMIs overdue since 5 December: ₹25,000/,
+        );
+        expect(screen.queryByText(/DONE/)).toBeNull();
+        await press("Show 1 closed loan");
+        await screen.findByText("Closed on 5 January 2027");
+        await press("Pay now");
+        expect(route()).toMatchObject({ name: "PayEmi", params: { loanId: late.id } });
+    });
+
+    test("asks which loan when its sum is over several", async () => {
+        addLoan(fake.db, { firstDueDate: "2027-01-08" });
+        const second = addLoan(fake.db, { firstDueDate: "2027-01-09", assetRef: "SECOND" });
+        await renderApp();
+        await expectText("portfolio", "Due within 7 daysIn 2 days₹25,000");
+        await press("Pay now");
+        await press(/SECOND · ••••1002\s*₹12,500$/);
+        expect(route().params).toEqual({ loanId: second.id });
+    });
+
+    test("offers a retry when the first load fails", async () => {
+        addLoan(fake.db);
+        fake.fail("GET /loans", { status: 400, code: "invalidInput" });
+        await renderApp();
+        await screen.findByText("We could not load this");
+        fake.recover();
+        await press("Try again");
+        await expectText("portfolio", "₹12,500");
+    });
+
+    test("turns an EMI overdue at India's midnight while offline", async () => {
+        setNow("2027-01-05T23:59:00+05:30");
+        addLoan(fake.db);
+        await renderApp();
+        await expectText("portfolio", "Due today");
+        await phone.goOffline();
+        await phone.leaveApp();
+        setNow("2027-01-06T00:01:00+05:30");
+        await phone.returnToApp();
+        await screen.findByText("1 EMI overdue since 5 January: ₹12,500");
+        expect(button("Pay now")).toBeDisabled();
+    });
+
+    test("saves open loans two requests at a time, and again only when one changes", async () => {
+        const [changing] = [addLoan(fake.db), addLoan(fake.db)];
+        addPayment(fake.db, addLoan(fake.db, { tenureMonths: 1 }));
+        const releases = PARTS.map((part) => fake.hold(part));
+        await renderApp();
+        await waitFor(() => expect(partsSent()).toHaveLength(2));
+        releases.forEach((release) => release());
+        await waitFor(() => expect(partsSent()).toHaveLength(6));
+
+        addPayment(fake.db, changing);
+        await phone.leaveApp();
+        await phone.returnToApp();
+        await waitFor(() => expect(partsSent()).toHaveLength(9));
+        expect(partsSent().filter(({ url }) => url.includes(changing.id))).toHaveLength(6);
+    });
+});
+
+describe("Loan Detail", () => {
+    test("splits what is owed and paid, and tells the loan's history", async () => {
+        const loan = addLoan(fake.db, { firstDueDate: "2026-12-05" });
+        addPayment(fake.db, loan, { state: "reversed", reversedOn: "2026-12-09" });
+        addPayment(fake.db, loan, { amount: rupees(5000) + 50, paidOn: "2026-12-20" });
+        await openLoan(loan);
+
+        await expectText(
+            "owed",
+            "Overdue₹19,999.50Principal to come₹1,00,000Interest to come₹25,000",
+            "Outstanding₹1,44,999.50",
+        );
+        await expectText("paid", "Principal paid₹2,500.50Interest paid₹2,500Total paid₹5,000.50");
+        await expectText("terms", "5 Nov 2026", "12% a year", "12 months");
+        await expectText("cost", "amount₹1,20,000", "tenure₹30,000Total of all EMIs₹1,50,000");
+        await expectText("balance-chart", "₹1,44,999.50 today", "zero on 5 November 2027");
+        await expectText("loan-history", "Payment returned9 December 2026 · ₹12,500");
+        await press("Ask for a closure quote");
+        expect(route().params).toEqual({ loanId: loan.id, category: "nocClosure" });
+    });
+
+    test("reveals and copies the account number", async () => {
+        await openLoan(addLoan(fake.db, { accountNo: "CV00421107" }));
+        await press("Copy account number");
+        expect(setStringAsync).toHaveBeenCalledWith("CV00421107");
+        expect(screen.queryByText("CV00421107")).toBeNull();
+        await press("Show account number");
+        expect(screen.getByText("CV00421107")).toBeOnTheScreen();
+    });
+
+    test("shows a foreclosure's settlement apart from a later credit", async () => {
+        const ending = { status: "foreclosed", closedOn: "2026-12-20" };
+        const loan = addLoan(fake.db, { firstDueDate: "2026-12-05", ...ending });
+        addPayment(fake.db, loan, { amount: rupees(124_500), paidOn: "2026-12-20" });
+        addPayment(fake.db, loan, { amount: rupees(700), paidOn: "2026-12-22" });
+        await openLoan(loan);
+
+        await expectText("paid", "settlement₹1,12,000Credit in your name₹700Total paid₹1,25,200");
+        await expectText("owed", "₹1,50,000", "− ₹12,500", "foreclosure− ₹1,37,500Outstanding₹0");
+        expect(button("Pay EMI")).toBeNull();
+    });
+
+    test("accounts for a loan closed without all its payments", async () => {
+        const loan = addLoan(fake.db, { status: "closed", closedOn: "2027-01-05" });
+        addPayment(fake.db, loan);
+        await openLoan(loan);
+        await expectText("owed", "− ₹12,500Settled at closure− ₹1,37,500Outstanding₹0");
+        expect(screen.getByText(/no payment on record/)).toBeOnTheScreen();
+    });
+
+    test("offers Pay EMI again when the closing payment is reversed", async () => {
+        const loan = addLoan(fake.db, { tenureMonths: 1 });
+        const payment = addPayment(fake.db, loan);
+        await openLoan(loan);
+        await expectText("balance", "Closed on 5 January 2027");
+        Object.assign(payment, { state: "reversed", reversedOn: "2027-01-06" });
+        await phone.leaveApp();
+        await phone.returnToApp();
+        expect(await screen.findByRole("button", { name: "Pay EMI" })).toBeEnabled();
+    });
+
+    test("offers a closure request in place of Pay under ₹1", async () => {
+        const loan = addLoan(fake.db, { tenureMonths: 1 });
+        addPayment(fake.db, loan, { amount: rupees(12_500) - 40 });
+        await openLoan(loan);
+        await screen.findByText(/Only ₹0.40 is left/);
+        expect(button("Pay EMI")).toBeNull();
+        await press("Ask to close this loan");
+        expect(route().name).toBe("NewRequest");
+    });
+
+    test("says so when the loan is not the customer's", async () => {
+        await openLoan(addLoan(fake.db, { customerId: "someone else" }));
+        expect(await screen.findByText("We could not load this")).toBeOnTheScreen();
+    });
+});
+
+test("the schedule filters by state, and a row opens to the payments that covered it", async () => {
+    const loan = addLoan(fake.db, { firstDueDate: "2026-12-05", tenureMonths: 5 });
+    addPayment(fake.db, loan, { amount: rupees(17_500), reference: "CASH-1" });
+    await renderScreen("Schedule", { loanId: loan.id });
+    await expectText("year-2026", "FY 2026-27₹50,000", "Principal ₹40,000", "Interest ₹10,000");
+    await expectText("instalment-2", "Overdue₹7,500 left");
+
+    await press("Overdue 1", "radio");
+    expect(screen.getAllByTestId(/^instalment-\d/)).toHaveLength(1);
+    await press(/₹7,500 left/);
+    const sheet = within(await screen.findByTestId("instalment-sheet"));
+    await sheet.findByText("CASH-1 · Part of ₹17,500");
+    await expectText("instalment-sheet", "Paid₹5,000Left to pay₹7,500", "this EMI₹30,000");
+    await press("Pay EMI");
+    expect(route().name).toBe("PayEmi");
+});
