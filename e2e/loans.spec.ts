@@ -94,9 +94,8 @@ test("acceptance 11: saved loans open offline, dated, with Pay disabled", async 
     await button(page, "EMI schedule").click();
     await expect(rows(page).first()).toContainText("Part paid₹7,500 left");
     await expect(asOf).toBeVisible();
-    await button(page, "Back").click();
-    await button(page, "Payment history").click();
-    await expect(text(page, /CASH-77/)).toBeVisible();
+    await rows(page).first().click();
+    await expect(page.getByTestId("instalment-sheet")).toContainText("CASH-77");
 });
 
 test("30 loans and 84 instalments are virtualised, and the schedule opens at the current one", async ({

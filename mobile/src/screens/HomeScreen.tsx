@@ -86,7 +86,7 @@ export default function HomeScreen({ navigation }: TabProps<"Home">) {
                 keyExtractor: keyOf,
                 renderItem: renderRow,
                 ItemSeparatorComponent: RowGap,
-                initialNumToRender: 3,
+                initialNumToRender: 4,
                 windowSize: 5,
             }}
         >

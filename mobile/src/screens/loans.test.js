@@ -1,5 +1,5 @@
 import { rupees } from "@loan-account/core";
-import { screen, waitFor, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
 import { addLoan, addPayment, fake, phone, renderApp, renderScreen, setNow } from "../../test/app";
@@ -56,7 +56,8 @@ describe("Home", () => {
         await renderApp();
         await expectText("portfolio", "Due within 7 daysIn 2 days₹25,000");
         await press("Pay now");
-        await press(/SECOND · ••••1002\s*₹12,500$/);
+        const chooser = within(screen.getByTestId("loan-chooser"));
+        await act(async () => fireEvent.press(chooser.getByText("SECOND · ••••1002")));
         expect(route().params).toEqual({ loanId: second.id });
     });
 
@@ -103,6 +104,7 @@ describe("Home", () => {
 describe("Loan Detail", () => {
     test("splits what is owed and paid, and tells the loan's history", async () => {
         const loan = addLoan(fake.db, { firstDueDate: "2026-12-05" });
+        loan.events.push({ kind: "rescheduled", on: "2026-11-20", amount: -rupees(2500) });
         addPayment(fake.db, loan, { state: "reversed", reversedOn: "2026-12-09" });
         addPayment(fake.db, loan, { amount: rupees(5000) + 50, paidOn: "2026-12-20" });
         await openLoan(loan);
@@ -116,7 +118,11 @@ describe("Loan Detail", () => {
         await expectText("terms", "5 Nov 2026", "12% a year", "12 months");
         await expectText("cost", "amount₹1,20,000", "tenure₹30,000Total of all EMIs₹1,50,000");
         await expectText("balance-chart", "₹1,44,999.50 today", "zero on 5 November 2027");
-        await expectText("loan-history", "Payment returned9 December 2026 · ₹12,500");
+        await expectText(
+            "loan-history",
+            "rescheduled20 November 2026 · ₹2,500 less to pay in all",
+            "Payment returned9 December 2026 · ₹12,500",
+        );
         await press("Ask for a closure quote");
         expect(route().params).toEqual({ loanId: loan.id, category: "nocClosure" });
     });

@@ -1,4 +1,4 @@
-import { indiaDay, isOpenLoan, parseRupees } from "@loan-account/core";
+import { indiaDay, isOpenLoan, paymentMatcher } from "@loan-account/core";
 import { paymentsQuerySchema } from "@loan-account/core/schemas";
 
 import { readBook } from "./loanBook";
@@ -23,17 +23,6 @@ function historyOf({ loan, payments }, events) {
         ...returned.map((p) => ({ kind: "paymentReturned", on: p.reversedOn, amount: p.amount })),
         ...(isOpenLoan(loan) ? [] : [ended]),
     ].sort((a, b) => a.on.localeCompare(b.on));
-}
-
-function matches(payment, { q, state, from, to }) {
-    const text = [payment.reference, payment.gatewayOrderId, payment.receiptNo].join(" ");
-    const states = state === "pending" ? ["created", "pending"] : [state ?? payment.state];
-    return (
-        states.includes(payment.state) &&
-        (!from || payment.paidOn >= from) &&
-        (!to || payment.paidOn <= to) &&
-        (!q || payment.amount === parseRupees(q) || text.toUpperCase().includes(q.toUpperCase()))
-    );
 }
 
 export const routes = {
@@ -63,7 +52,7 @@ export const routes = {
         const all = ownBook(call, call.params.id).payments.reverse();
         const rest = all
             .slice(all.findIndex(({ id }) => id === cursor) + 1)
-            .filter((payment) => matches(payment, filters));
+            .filter(paymentMatcher(filters));
         const items = rest
             .slice(0, limit)
             .map(({ covered, settlement, credit, ...payment }) => payment);

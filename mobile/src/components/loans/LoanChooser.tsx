@@ -19,7 +19,7 @@ export function LoanChooser({ entries, onChoose, onClose }: LoanChooserProps) {
     const { t } = useTranslation();
     const nameOf = useLoanName();
     return (
-        <Sheet visible title={t("loans.home.whichLoan")} onClose={onClose}>
+        <Sheet visible testID="loan-chooser" title={t("loans.home.whichLoan")} onClose={onClose}>
             <View>
                 {entries.map(({ loan, standing }) => (
                     <LedgerRow

@@ -23,9 +23,16 @@ interface LoanHistoryProps {
 export function LoanHistory({ events }: LoanHistoryProps) {
     const { t } = useTranslation();
     const dates = useDates();
+    // A reschedule's amount is the change in the schedule's total.
+    const amountText = (kind: LoanEvent["kind"], amount: number) =>
+        kind === "rescheduled"
+            ? t(amount > 0 ? "loans.history.more" : "loans.history.less", {
+                  amount: formatRupees(Math.abs(amount)),
+              })
+            : formatRupees(amount);
     const steps = events.map(({ kind, on, amount }): TimelineStep => ({
         title: t(`loans.history.${kind}`),
-        date: [dates.long(on), amount && formatRupees(amount)].filter(Boolean).join(" · "),
+        date: [dates.long(on), amount && amountText(kind, amount)].filter(Boolean).join(" · "),
         tone: TONES[kind],
     }));
     return (

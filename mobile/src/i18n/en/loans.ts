@@ -144,6 +144,8 @@ export const loans = {
         title: "Loan history",
         disbursed: "Loan disbursed",
         rescheduled: "EMIs rescheduled",
+        more: "{{amount}} more to pay in all",
+        less: "{{amount}} less to pay in all",
         paymentReturned: "Payment returned",
         closed: "Loan closed",
         foreclosed: "Loan foreclosed",

@@ -146,6 +146,8 @@ export const loans: Strings["loans"] = {
         title: "लोन का इतिहास",
         disbursed: "लोन दिया गया",
         rescheduled: "EMI का शेड्यूल बदला",
+        more: "कुल {{amount}} ज़्यादा चुकाना है",
+        less: "कुल {{amount}} कम चुकाना है",
         paymentReturned: "भुगतान वापस हुआ",
         closed: "लोन बंद हुआ",
         foreclosed: "लोन समय से पहले बंद हुआ",

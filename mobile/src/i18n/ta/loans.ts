@@ -146,6 +146,8 @@ export const loans: Strings["loans"] = {
         title: "கடன் வரலாறு",
         disbursed: "கடன் வழங்கப்பட்டது",
         rescheduled: "தவணைகள் மாற்றப்பட்டன",
+        more: "மொத்தத்தில் {{amount}} கூடுதல்",
+        less: "மொத்தத்தில் {{amount}} குறைவு",
         paymentReturned: "பணம் திரும்பியது",
         closed: "கடன் முடிந்தது",
         foreclosed: "கடன் முன்கூட்டியே முடிந்தது",
