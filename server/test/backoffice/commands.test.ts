@@ -203,4 +203,6 @@ test("verify finds figures that were altered behind the triggers", async () => {
         `Loan ${loan.accountNo}: instalment 2's paid_amount is 0, and should be 50000`,
         `Loan ${loan.accountNo}: outstanding is 13700001, and should be 13700000`,
     ]);
+    await office.product.backOffice("update loans set sanctioned_amount = sanctioned_amount");
+    expect((await office.run("verify")).status).toBe(0);
 });

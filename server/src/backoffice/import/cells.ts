@@ -30,8 +30,11 @@ export function identifier(maxLength: number): CellReader<string> {
         if (ROUNDED_NUMBER.test(text)) return ROUNDED;
         if (text.length > maxLength) return new Unreadable(`is over ${maxLength} characters`);
         if (/^#[A-Z#/0]+[!?]?$/.test(text)) return new Unreadable("is a spreadsheet's error");
-        const legible = /[\p{L}\d]/u.test(text) && !/\p{Cc}/u.test(text);
-        return legible ? text : new Unreadable("is not a line of text with a letter or digit");
+        if (/^\d+(,\d{2,3})*(,\d{3}|\.0+)$/.test(text)) {
+            return new Unreadable("was formatted as a number; export the column as text");
+        }
+        if (/\p{Cc}/u.test(text)) return new Unreadable("has a line break or a control character");
+        return /[\p{L}\d]/u.test(text) ? text : new Unreadable("has no letter or digit");
     };
 }
 
@@ -42,14 +45,9 @@ export function likeness(identifier: string): string {
 
 export function rupeeAmount(leastPaise: 0 | 1): CellReader<number> {
     return (text) => {
+        if (text.length > 64) return new Unreadable("is too long to be an amount");
         const paise = plainPaise(text) ?? accountingPaise(text);
-        if (paise === null) {
-            return new Unreadable(
-                /^[-−(]|-\d/.test(text)
-                    ? "is negative"
-                    : "is not an amount in rupees with at most two decimals, such as 1,23,456.50",
-            );
-        }
+        if (paise === null) return new Unreadable(amountFault(text));
         if (paise < leastPaise) return new Unreadable("is not above zero");
         return paise > MAX_PAISE ? new Unreadable("is over ₹1,000 crore") : paise;
     };
@@ -61,9 +59,22 @@ function plainPaise(text: string): number | null {
     return /^\d{1,13}\.\d\d$/.test(text) ? Number(text.slice(0, -3) + text.slice(-2)) : null;
 }
 
+const POINT_OR_THOUSANDS = /^(\D*\s|[^\d.]*)[1-9]\d{0,2}\.\d{3}\D*$/;
+
+function amountFault(text: string): string {
+    if (/^[^\p{L}\d]*[-−(].*\d/u.test(text)) return "is negative";
+    if (ROUNDED_NUMBER.test(text)) return "may be rounded; format the column to show whole amounts";
+    if (POINT_OR_THOUSANDS.test(text)) {
+        return "could be thousands or decimals; write at most two decimals after a point";
+    }
+    if (/\d,\d{1,2}$/.test(text)) return "has a decimal comma; write a point, as in 1234.50";
+    return "is not an amount in rupees with at most two decimals, such as 1,23,456.50";
+}
+
 // The accounting format writes zero as a dash.
 function accountingPaise(text: string): number | null {
     if (/^₹?\s*-$/.test(text)) return 0;
+    if (POINT_OR_THOUSANDS.test(text)) return null;
     return parseRupees(text.replace(/^\+|\s*(₹|INR)$/i, "").replace(/^\.(?=\d)/, "0."));
 }
 
@@ -90,13 +101,13 @@ export const readRate: CellReader<number> = (text) => {
           );
 };
 
-// A number column that held a blank is often saved with ".0" after every value.
-const withoutPointZero = (text: string) => text.replace(/(?<=\d{6})\.0{1,2}$/, "");
+// Digits that were saved as a number: "9,00,00,00,101" or "637001.0".
+const asDigits = (text: string) => text.replaceAll(",", "").replace(/(?<=\d{6})\.0{1,2}$/, "");
 
 export const readMobile: CellReader<string> = (text) =>
     ROUNDED_NUMBER.test(text)
         ? ROUNDED
-        : (parseMobile(withoutPointZero(text)) ??
+        : (parseMobile(asDigits(text)) ??
           new Unreadable("is not a mobile number of 10 digits starting with 6-9"));
 
 function field<T>(schema: z.ZodType<T>, cause: string): CellReader<T> {
@@ -104,13 +115,16 @@ function field<T>(schema: z.ZodType<T>, cause: string): CellReader<T> {
 }
 
 const pinCode = field(pinCodeField, "is not a PIN code of 6 digits");
-export const readPinCode: CellReader<string> = (text) => pinCode(withoutPointZero(text));
+export const readPinCode: CellReader<string> = (text) => pinCode(asDigits(text));
 
-export const readName = field(nameField, "is not a name of up to 100 characters");
+export const readName = field(
+    nameField,
+    "is not a name: up to 100 printable characters, with a letter",
+);
 
 export function freeText(maxLength: number): CellReader<string> {
     const schema = textField(maxLength).overwrite((text) => text.replace(/\s+/g, " "));
-    return field(schema, `is not text of up to ${maxLength} characters`);
+    return field(schema, `is not text of up to ${maxLength} printable characters`);
 }
 
 export const readReason = freeText(500);
