@@ -93,6 +93,6 @@ function file([accountNo, kind, rows]: Run, batch: Map<string, Dossier>): number
         return rows.length;
     }
     (dossier[kind] as unknown[]).push(...rows);
-    // A loan may need a schedule generated, and a payment is much more work than an instalment.
-    return rows.length * (kind === "loans" ? 30 : 8);
+    // A loan or a payment has a whole schedule generated, compared or settled.
+    return 30 + rows.length * 4;
 }

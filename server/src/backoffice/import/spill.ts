@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 const PILES = 1024;
-const PAGE_BYTES = 16_384;
+const PAGE_BYTES = 8192;
 
 interface Pile {
     page: Buffer;
