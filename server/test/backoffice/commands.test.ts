@@ -97,7 +97,7 @@ test("set-status and comment reach the customer's timelines", async () => {
         status: "docsRequired",
         remark,
     });
-    expect(await seen(`/requests/${request.id}`)).toMatchObject({
+    expect(await office.request(request)).toMatchObject({
         status: "resolved",
         comments: [{ author: "staff", text: "We are on it" }],
     });

@@ -60,7 +60,7 @@ test("each example in the docs does its job, for a login with only the backoffic
         status: "docsRequired",
         remark: "Please bring the RC book",
     });
-    expect(await seen(`/requests/${request.id}`)).toMatchObject({
+    expect(await office.request(request)).toMatchObject({
         status: "inProgress",
         comments: [{ author: "staff" }],
     });

@@ -95,6 +95,18 @@ export function useBackOffice(options = {}) {
 
         import: (files, ...flags) => office.run("import", ...office.write(files), ...flags),
 
+        async request({ id }) {
+            const { backOffice } = office.product;
+            const [request] = await backOffice("select * from service_requests where id = $1", [
+                id,
+            ]);
+            const comments = await backOffice(
+                "select * from request_comments where request_id = $1",
+                [id],
+            );
+            return { ...request, comments };
+        },
+
         /** The stored loan with its borrower, schedule and payments, or undefined. */
         async loan({ account_no }) {
             const { backOffice } = office.product;
