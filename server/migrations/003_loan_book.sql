@@ -101,7 +101,9 @@ create table loan_events (
     id bigint primary key generated always as identity,
     loan_id uuid not null references loans,
     kind text not null check (kind in ('rescheduled', 'closed', 'foreclosed', 'reopened')),
-    happened_on date not null
+    happened_on date not null,
+    -- What a reschedule added to the schedule's total, so that earlier statements keep their balances.
+    amount bigint
 );
 create index on loan_events (loan_id);
 

@@ -95,7 +95,7 @@ begin
         next_due_date = case when j.new_status = 'active' then shown.due_date end,
         emi_amount = coalesce(shown.total, 0),
         last_due_date = j.last_due_date,
-        scheduled_total = coalesce(j.total, 0),
+        scheduled_total = case when j.fault is null then j.total else l.scheduled_total end,
         principal_paid = coalesce(j.paid - j.interest_paid, 0),
         interest_paid = coalesce(j.interest_paid, 0),
         settlement_paid = case when j.status = 'foreclosed' then j.in_time - coalesce(j.paid, 0) else 0 end,

@@ -69,9 +69,12 @@ declare
     today date := india_day(app_now());
 begin
     if new.schedule_digest <> old.schedule_digest then
-        insert into loan_events (loan_id, kind, happened_on)
-        select new.id, 'rescheduled', today where not exists (
-            select from loan_events where loan_id = new.id and kind = 'rescheduled' and happened_on = today);
+        update loan_events set amount = amount + new.scheduled_total - old.scheduled_total
+        where loan_id = new.id and kind = 'rescheduled' and happened_on = today;
+        if not found then
+            insert into loan_events (loan_id, kind, happened_on, amount)
+            values (new.id, 'rescheduled', today, new.scheduled_total - old.scheduled_total);
+        end if;
     end if;
     -- Setting a paid-up loan to active reopens nothing, so only the ledger's own verdict counts.
     if old.status <> 'active' and new.status = 'active'

@@ -141,7 +141,7 @@ begin
                     select 'disbursed' as kind, l.disbursed_on as day, l.sanctioned_amount as amount,
                         0 as rank, 0::bigint as turn
                     union all
-                    select kind, happened_on, null, case kind when 'reopened' then 3 else 1 end, id
+                    select kind, happened_on, amount, case kind when 'reopened' then 3 else 1 end, id
                     from loan_events where loan_id = l.id
                     union all
                     select 'paymentReturned', reversed_on, amount, 2, entry_no

@@ -47,7 +47,7 @@ export const loanEventSchema = z.object({
         "reopened",
     ]),
     on: dayField,
-    amount: paiseField.nullable(),
+    amount: paiseField.nullable().describe("Paise. For a reschedule, the change in the total owed"),
 });
 export type LoanEvent = z.infer<typeof loanEventSchema>;
 
