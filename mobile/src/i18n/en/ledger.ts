@@ -98,6 +98,7 @@ export const ledger = {
         interestPaid: "Interest paid",
         summary: "Summary",
         whereItWent: "Where your payments went",
+        alsoPaid: "Payments besides principal and interest",
         entries: "Entries",
         noEntries: "Nothing was paid or added in this period.",
         balanceAfter: "Balance {{amount}}",

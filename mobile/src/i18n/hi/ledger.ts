@@ -30,7 +30,7 @@ export const ledger: Strings["ledger"] = {
         credit: "इसमें से {{amount}} आपकी जमा राशि के रूप में है",
     },
     history: {
-        title: "भुगतान इतिहास",
+        title: "भुगतान का इतिहास",
         search: "रेफ़रेंस या राशि",
         state: "भुगतान की स्थिति",
         period: "अवधि",
@@ -98,6 +98,7 @@ export const ledger: Strings["ledger"] = {
         interestPaid: "चुकाया ब्याज",
         summary: "सारांश",
         whereItWent: "आपके भुगतान कहाँ गए",
+        alsoPaid: "मूलधन और ब्याज के अलावा भुगतान",
         entries: "प्रविष्टियाँ",
         noEntries: "इस अवधि में न कोई भुगतान हुआ, न कुछ जोड़ा गया।",
         balanceAfter: "बकाया {{amount}}",

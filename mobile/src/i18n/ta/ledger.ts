@@ -30,7 +30,7 @@ export const ledger: Strings["ledger"] = {
         credit: "இதில் {{amount}} உங்கள் வரவாக உள்ளது",
     },
     history: {
-        title: "கட்டண வரலாறு",
+        title: "செலுத்திய வரலாறு",
         search: "எண் / தொகை",
         state: "கட்டண நிலை",
         period: "காலம்",
@@ -100,6 +100,7 @@ export const ledger: Strings["ledger"] = {
         interestPaid: "செலுத்திய வட்டி",
         summary: "சுருக்கம்",
         whereItWent: "கட்டணங்கள் எதற்குச் சென்றன",
+        alsoPaid: "அசல், வட்டி அல்லாத கட்டணங்கள்",
         entries: "பதிவுகள்",
         noEntries: "இந்தக் காலத்தில் எதுவும் செலுத்தப்படவோ சேர்க்கப்படவோ இல்லை.",
         balanceAfter: "நிலுவை {{amount}}",

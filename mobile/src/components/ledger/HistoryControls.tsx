@@ -1,0 +1,100 @@
+import type { PaymentState } from "@loan-account/core";
+import CalendarRange from "lucide-react-native/icons/calendar-range";
+import Download from "lucide-react-native/icons/download";
+import X from "lucide-react-native/icons/x";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { layout } from "../../styles";
+import { space } from "../../theme";
+import { Button } from "../Button";
+import { FilterChips } from "../FilterChips";
+import { IconButton } from "../IconButton";
+import { OptionSheet } from "../OptionSheet";
+import { SearchField } from "../SearchField";
+import { ALL_DATES, type HistoryPeriod } from "./historyPeriods";
+
+const STATES = ["success", "pending", "failed", "reversed"] as const;
+
+export interface HistoryChoices {
+    search: string;
+    state: PaymentState | undefined;
+    period: string;
+}
+
+export const NO_CHOICES: HistoryChoices = { search: "", state: undefined, period: ALL_DATES };
+
+interface HistoryControlsProps {
+    choices: HistoryChoices;
+    periods: HistoryPeriod[];
+    onChange: (choices: HistoryChoices) => void;
+    onExport: () => void;
+}
+
+export function HistoryControls({ choices, periods, onChange, onExport }: HistoryControlsProps) {
+    const { t } = useTranslation();
+    const [choosingPeriod, setChoosingPeriod] = useState(false);
+    const period = periods.find(({ value }) => value === choices.period)?.label ?? "";
+    return (
+        <>
+            <View style={styles.searchRow}>
+                <View style={layout.fill}>
+                    <SearchField
+                        label={t("ledger.history.search")}
+                        value={choices.search}
+                        onChangeText={(search) => onChange({ ...choices, search })}
+                    />
+                </View>
+                <IconButton
+                    variant="square"
+                    icon={CalendarRange}
+                    label={t("ledger.history.choosePeriod", { period })}
+                    onPress={() => setChoosingPeriod(true)}
+                />
+            </View>
+            <FilterChips<PaymentState | undefined>
+                label={t("ledger.history.state")}
+                options={[
+                    { value: undefined, label: t("common.all") },
+                    ...STATES.map((value) => ({ value, label: t(`ledger.states.${value}`) })),
+                ]}
+                value={choices.state}
+                onChange={(state) => onChange({ ...choices, state })}
+                trailing={
+                    <IconButton
+                        variant="square"
+                        icon={Download}
+                        label={t("ledger.history.export")}
+                        onPress={onExport}
+                    />
+                }
+            />
+            {choices.period === ALL_DATES ? null : (
+                <Button
+                    compact
+                    variant="secondary"
+                    icon={X}
+                    label={period}
+                    aria-label={t("ledger.history.clearPeriod", { period })}
+                    onPress={() => onChange({ ...choices, period: ALL_DATES })}
+                    style={styles.period}
+                />
+            )}
+            {choosingPeriod ? (
+                <OptionSheet
+                    title={t("ledger.history.period")}
+                    options={periods}
+                    value={choices.period}
+                    onChange={(value) => onChange({ ...choices, period: value })}
+                    onClose={() => setChoosingPeriod(false)}
+                />
+            ) : null}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    searchRow: { flexDirection: "row", alignItems: "center", gap: space.sm },
+    period: { alignSelf: "flex-start", maxWidth: "100%" },
+});

@@ -1,0 +1,69 @@
+import { formatRupees, type ReversalEffect } from "@loan-account/core";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useDates } from "../../i18n/dates";
+import { radius, space, useTheme } from "../../theme";
+import { AppText } from "../AppText";
+import { LedgerRow } from "../LedgerRow";
+import { GroupLabel } from "../SectionHeading";
+import { StatusPill } from "../StatusPill";
+import { modeIcon, STATE_LOOKS } from "./paymentLooks";
+import { explainPayment, modeName } from "./paymentWords";
+import type { ListedPayment } from "./usePaymentList";
+
+interface PaymentRowProps {
+    payment: ListedPayment;
+    effect: ReversalEffect | undefined;
+    startsMonth: boolean;
+    onOpen: (payment: ListedPayment) => void;
+}
+
+export const PaymentRow = memo(function PaymentRow({
+    payment,
+    effect,
+    startsMonth,
+    onOpen,
+}: PaymentRowProps) {
+    const { t } = useTranslation();
+    const dates = useDates();
+    const look = STATE_LOOKS[payment.state];
+    const paid = payment.state === "success";
+    const { ink, tint } = useTheme().tones[paid ? "primary" : look.tone];
+    const explanation = explainPayment({ t, dates }, payment, effect);
+    return (
+        <>
+            {startsMonth ? <GroupLabel title={dates.monthYear(payment.paidOn)} /> : null}
+            <LedgerRow
+                icon={modeIcon(payment)}
+                tone={paid ? "primary" : look.tone}
+                title={modeName(t, payment)}
+                details={[dates.shortDayMonth(payment.paidOn), payment.reference]}
+                value={formatRupees(payment.amount)}
+                valueColor={paid ? "text" : "muted"}
+                status={<StatusPill label={t(`ledger.states.${payment.state}`)} {...look} />}
+                onPress={() => onOpen(payment)}
+                testID="payment"
+            >
+                {explanation ? (
+                    <AppText
+                        variant="small"
+                        style={[styles.explanation, { color: ink, backgroundColor: tint }]}
+                    >
+                        {explanation}
+                    </AppText>
+                ) : null}
+            </LedgerRow>
+        </>
+    );
+});
+
+const styles = StyleSheet.create({
+    explanation: {
+        paddingHorizontal: space.md,
+        paddingVertical: space.sm,
+        borderRadius: radius.field,
+        overflow: "hidden",
+    },
+});

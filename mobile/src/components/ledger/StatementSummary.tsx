@@ -1,0 +1,86 @@
+import { formatRupees, type Loan, type Statement } from "@loan-account/core";
+import IndianRupee from "lucide-react-native/icons/indian-rupee";
+import Percent from "lucide-react-native/icons/percent";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useDates } from "../../i18n/dates";
+import { layout } from "../../styles";
+import { space, useStyles, type Theme } from "../../theme";
+import { AppText } from "../AppText";
+import { BigAmount } from "../BigAmount";
+import { Card } from "../Card";
+import { GradientCard } from "../GradientCard";
+import { InfoRow } from "../InfoPanel";
+import { Tile, TileRow } from "../Tile";
+import { balanceText, changeLines, changeText, otherParts, rangeText } from "./statementWords";
+
+interface StatementSummaryProps {
+    statement: Statement;
+    loan: Loan;
+}
+
+export function StatementSummary({ statement, loan }: StatementSummaryProps) {
+    const { t } = useTranslation();
+    const dates = useDates();
+    const styles = useStyles(makeStyles);
+    const { opening, closing, paid } = statement;
+    const others = otherParts(t, paid);
+    return (
+        <>
+            <GradientCard variant="dark">
+                <View style={layout.tightStack}>
+                    <AppText variant="small">
+                        {t(`ledger.statement.${closing < 0 ? "yourCredit" : "closing"}`)}
+                    </AppText>
+                    <BigAmount paise={Math.abs(closing)} testID="closing" />
+                </View>
+                <AppText variant="label">{rangeText({ t, dates }, statement)}</AppText>
+            </GradientCard>
+
+            <TileRow>
+                <Tile
+                    icon={IndianRupee}
+                    label={t("ledger.statement.principalPaid")}
+                    value={formatRupees(paid.principal)}
+                    testID="principalPaid"
+                />
+                <Tile
+                    tint="amber"
+                    icon={Percent}
+                    label={t("ledger.statement.interestPaid")}
+                    value={formatRupees(paid.interest)}
+                    testID="interestPaid"
+                />
+            </TileRow>
+
+            <Card testID="reconciliation">
+                <InfoRow label={t("ledger.statement.opening")} value={balanceText(t, opening)} />
+                {changeLines(t, statement, loan).map(({ label, amount }) => (
+                    <InfoRow key={label} label={label} value={changeText(amount)} />
+                ))}
+                <View style={styles.ruled}>
+                    <InfoRow
+                        label={t("ledger.statement.closing")}
+                        value={balanceText(t, closing)}
+                    />
+                </View>
+                <AppText variant="caption">{t("ledger.statement.meaning")}</AppText>
+            </Card>
+
+            {others.length > 0 ? (
+                <Card>
+                    <AppText variant="label">{t("ledger.statement.alsoPaid")}</AppText>
+                    {others.map(({ label, amount }) => (
+                        <InfoRow key={label} label={label} value={formatRupees(amount)} />
+                    ))}
+                </Card>
+            ) : null}
+        </>
+    );
+}
+
+const makeStyles = ({ colors }: Theme) =>
+    StyleSheet.create({
+        ruled: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.border },
+    });

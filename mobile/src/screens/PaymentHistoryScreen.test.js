@@ -1,0 +1,221 @@
+import { addDays, rupees } from "@loan-account/core";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+
+import { addLoan, addPayment, fake, phone, renderScreen, setNow } from "../../test/app";
+import { press, type } from "../../test/signIn";
+import { sharePdf } from "../device/shareFile";
+import { navigationRef } from "../navigation/routes";
+
+jest.mock("../device/shareFile");
+
+const HISTORY = "GET /loans/:id/payments";
+const LEDGER = "GET /loans/:id/ledger";
+const PENDING = { state: "pending", mode: null, gatewayOrderId: "ORD1", reference: "ORD1" };
+
+let loan;
+const pay = (details) => addPayment(fake.db, loan, details);
+const bounce = (details) =>
+    pay({
+        mode: "cheque",
+        state: "reversed",
+        paidOn: "2027-03-05",
+        reversedOn: "2027-03-09",
+        reversalReason: "Insufficient funds",
+        ...details,
+    });
+const payDaily = (count) =>
+    Array.from({ length: count }, (_, index) =>
+        pay({ amount: rupees(100 + index), paidOn: addDays("2027-01-05", index) }),
+    );
+
+const open = () => renderScreen("PaymentHistory", { loanId: loan.id });
+const list = () => screen.getByTestId("payments");
+const listed = () => list().props.data?.map(({ reference }) => reference);
+const expectListed = (...references) => waitFor(() => expect(listed()).toEqual(references));
+const search = (text) => type("Reference or amount", text);
+const reachEnd = () => act(async () => void fireEvent(list(), "endReached"));
+const receipt = () => within(screen.getByTestId("receipt"));
+
+async function openPayment(reference) {
+    const text = await screen.findByText(new RegExp(`· ${reference}$`));
+    await act(async () => fireEvent.press(text));
+}
+
+beforeEach(() => {
+    setNow("2027-04-20T10:00:00+05:30");
+    sharePdf.mockReset();
+    loan = addLoan(fake.db);
+});
+
+test("a loan with no payments says so, and a missing one can be reported", async () => {
+    await open();
+    await screen.findByText("No payments yet");
+    expect(screen.queryByLabelText("Reference or amount")).toBeNull();
+    await press("Payment missing?");
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+        name: "NewRequest",
+        params: {
+            loanId: loan.id,
+            category: "paymentIssue",
+            description: expect.stringContaining(`loan ${loan.accountNo} is missing`),
+        },
+    });
+});
+
+test("a failed load can be retried", async () => {
+    pay();
+    fake.fail(HISTORY, { status: 400, code: "notFound" });
+    fake.fail(LEDGER, { status: 400, code: "notFound" });
+    await open();
+    await within(list()).findByText("We could not load this");
+    fake.recover();
+    await press("Try again");
+    await expectListed("REF1");
+});
+
+test("payments that are not simply paid explain themselves", async () => {
+    pay({ state: "failed", mode: "upi" });
+    bounce();
+    pay({ ...PENDING, paidOn: "2027-04-20" });
+    await open();
+    await screen.findByText("Cheque returned on 9 March; ₹12,500 is owed again");
+    expect(screen.getByText(/^Waiting for the bank/)).toBeOnTheScreen();
+    expect(screen.getByText(/^It did not go through/)).toBeOnTheScreen();
+    expect(screen.getByRole("heading", { name: "March 2027" })).toBeOnTheScreen();
+
+    pay({ paidOn: "2027-03-12" });
+    await phone.leaveApp();
+    await phone.returnToApp();
+    await screen.findByText("Cheque returned on 9 March; ₹12,500 was added back to your balance");
+});
+
+test("a foreclosure's settlement is shown as one", async () => {
+    Object.assign(loan, { status: "foreclosed", closedOn: "2027-01-20" });
+    pay({ amount: rupees(1_25_000), paidOn: "2027-01-20" });
+    await open();
+    await screen.findByText("Foreclosure settlement: ₹1,12,500");
+    await openPayment("REF1");
+    expect(receipt().getByText("Foreclosure settlement")).toBeOnTheScreen();
+    expect(receipt().getByText("₹1,12,500")).toBeOnTheScreen();
+    expect(receipt().queryByText(/credit|EMI 2/)).toBeNull();
+});
+
+test("search and filters reach pages that were never loaded", async () => {
+    bounce({ paidOn: "2027-01-02" });
+    payDaily(100);
+    await open();
+    await waitFor(() => expect(listed()).toHaveLength(30));
+
+    await search("Rs. 101");
+    await expectListed("REF3");
+    await search("");
+    await press("Returned", "radio");
+    await expectListed("REF1");
+    await press("Period: All dates");
+    await press("FY 2027-28", "radio");
+    await screen.findByText("No payments match");
+    await press("All", "radio");
+    await waitFor(() => expect(listed()).toHaveLength(14));
+    await search("000777");
+    await screen.findByText("No payments match");
+    await press("Payment missing?");
+    expect(navigationRef.getCurrentRoute().params.description).toContain("Reference: 000777");
+});
+
+test("a payment arriving between two pages repeats and skips nothing", async () => {
+    const newestFirst = payDaily(45)
+        .map(({ reference }) => reference)
+        .reverse();
+    await open();
+    await expectListed(...newestFirst.slice(0, 30));
+    pay({ paidOn: "2027-04-20" });
+
+    fake.fail(HISTORY, { status: 400, code: "notFound" });
+    await reachEnd();
+    await screen.findByText("We could not load older payments.");
+    fake.recover();
+    await press("Try again");
+    await expectListed(...newestFirst);
+});
+
+test("a receipt has its number, words and split, and becomes a PDF", async () => {
+    pay({ amount: rupees(5_000) });
+    pay({ amount: 10_500_50, paidOn: "2027-02-01", reference: "CHQ9", mode: "cheque" });
+    await open();
+    await openPayment("CHQ9");
+    await receipt().findByText(/^EMI 2/);
+    for (const text of [
+        "RC0000002",
+        "Ten thousand five hundred rupees and fifty paise only",
+        "1 February 2027",
+        "₹3,000.50",
+        "₹8,000.50",
+    ]) {
+        expect(receipt().getByText(text)).toBeOnTheScreen();
+    }
+
+    sharePdf.mockRejectedValueOnce(new Error("No space left"));
+    await press("Share PDF");
+    await screen.findByText(/could not prepare the file/);
+    await press("Share PDF");
+    expect(sharePdf).toHaveBeenLastCalledWith({
+        name: "receipt-RC0000002.pdf",
+        html: expect.stringContaining("₹8,000.50"),
+    });
+});
+
+test("a reversed payment's receipt is marked so, on screen and in the PDF", async () => {
+    bounce();
+    await open();
+    await openPayment("REF1");
+    await receipt().findByText(/₹12,500 is owed again/);
+    expect(receipt().getByText(/Insufficient funds\s+This receipt is no longer/)).toBeOnTheScreen();
+    expect(receipt().queryByText("What it paid")).toBeNull();
+    await press("Share PDF");
+    expect(sharePdf.mock.calls[0][0].html).toContain("Payment returned on 9 March 2027");
+});
+
+test("a pending payment opens its details, and a receipt only once it succeeds", async () => {
+    const payment = pay(PENDING);
+    await open();
+    await openPayment("ORD1");
+    expect(receipt().getByText("Payment details")).toBeOnTheScreen();
+    expect(receipt().queryByText(/Receipt|PDF|rupees/)).toBeNull();
+
+    Object.assign(payment, { state: "success", receiptNo: "RC0000009" });
+    await phone.leaveApp();
+    await phone.returnToApp();
+    await screen.findByText("RC0000009");
+});
+
+describe("offline", () => {
+    test("the saved ledger is searched, and what it lacks is said", async () => {
+        payDaily(100);
+        await open();
+        await openPayment("REF100");
+        await receipt().findByText("What it paid");
+        await press("Close");
+        await phone.goOffline();
+
+        await waitFor(() => expect(listed()).toHaveLength(100));
+        await search("101");
+        await expectListed("REF2");
+        expect(within(list()).getByText(/saved data as of 20 Apr 2027/)).toBeOnTheScreen();
+        expect(screen.getByText(/^Older pending and failed payments/)).toBeOnTheScreen();
+        await openPayment("REF2");
+        await press("Share PDF");
+        expect(sharePdf.mock.calls[0][0].html).toContain("One hundred one rupees only");
+    });
+
+    test("without the ledger, it says that only the latest payments are there", async () => {
+        payDaily(40);
+        fake.fail(LEDGER, { status: 400, code: "notFound" });
+        await open();
+        await waitFor(() => expect(listed()).toHaveLength(30));
+        await phone.goOffline();
+        await screen.findByText(/^Only the latest payments are saved/);
+        await openPayment("REF40");
+        expect(receipt().getByText(/EMIs that this paid are not saved/)).toBeOnTheScreen();
+        expect(screen.getByRole("button", { name: "Share PDF" })).toBeDisabled();
+    });
+});
