@@ -138,6 +138,18 @@ test("a payment arriving between two pages repeats and skips nothing", async () 
     await expectListed(...newestFirst);
 });
 
+test("reopening after a long scroll refreshes only the first pages", async () => {
+    payDaily(100);
+    await open();
+    for (const count of [30, 60, 90, 100]) {
+        await waitFor(() => expect(listed()).toHaveLength(count));
+        await reachEnd();
+    }
+    await act(async () => navigationRef.goBack());
+    await act(async () => navigationRef.navigate("PaymentHistory", { loanId: loan.id }));
+    await waitFor(() => expect(listed()).toHaveLength(90));
+});
+
 test("a receipt has its number, words and split, and becomes a PDF", async () => {
     pay({ amount: rupees(5_000) });
     pay({ amount: 10_500_50, paidOn: "2027-02-01", reference: "CHQ9", mode: "cheque" });

@@ -214,10 +214,10 @@ test("a foreclosure's settlement is neither interest nor credit, and later money
 });
 
 describe("what a reversal makes owed again", () => {
-    async function reverseAfter(amount, between = async (_loan) => {}) {
+    async function reverseAfter(amount, between?) {
         const loan = await book();
         const payment = await loan.pay(rupees(amount));
-        await between(loan);
+        await between?.(loan);
         travelTo("2026-01-09");
         await loan.reverse(payment);
         return { loan, effect: async () => reversalEffects(await loan.ledger()).get(payment.id) };

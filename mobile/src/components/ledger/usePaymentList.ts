@@ -5,14 +5,15 @@ import {
     type Ledger,
     type Payment,
 } from "@loan-account/core";
-import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect, useMemo } from "react";
 
 import { ledgerQuery, paymentHistoryQuery, useLoan, type HistoryFilters } from "../../api/loans";
 import { useOnline } from "../../session";
 import { latestCopy } from "./latestCopy";
 
 const RECHECK_PENDING_MS = 30_000;
+const KEPT_PAGES = 3;
 const isPending = paymentMatcher({ state: "pending" });
 
 export type ListedPayment = Payment | AllocatedPayment;
@@ -34,6 +35,7 @@ export function usePaymentList(loanId: string, filters: HistoryFilters) {
     });
     const unfiltered = useInfiniteQuery({ ...paymentHistoryQuery(loanId), enabled: false });
     const listed = useMemo(() => flatten(query.data), [query.data]);
+    useOlderPagesDropped(loanId);
 
     // The ledger is long, so it is fetched only when a row has more to explain than the list says.
     const anyReversed = listed?.some(({ state }) => state === "reversed") ?? false;
@@ -73,6 +75,22 @@ export function usePaymentList(loanId: string, filters: HistoryFilters) {
         /** What the saved data cannot show. */
         gap: hasGap ? (ledger.data ? "onlySettledSaved" : "onlyLatestSaved") : null,
     } as const;
+}
+
+/** A refresh fetches every loaded page in turn, so a long scroll must not outlive the screen. */
+function useOlderPagesDropped(loanId: string): void {
+    const client = useQueryClient();
+    useEffect(
+        () => () => {
+            const { queryKey } = paymentHistoryQuery(loanId);
+            const { data, dataUpdatedAt: updatedAt } = client.getQueryState(queryKey) ?? {};
+            if (!data || data.pages.length <= KEPT_PAGES) return;
+            const pages = data.pages.slice(0, KEPT_PAGES);
+            const pageParams = data.pageParams.slice(0, KEPT_PAGES);
+            client.setQueryData(queryKey, { pages, pageParams }, { updatedAt });
+        },
+        [client, loanId],
+    );
 }
 
 function withLedger(listed: Payment[], ledger: Ledger | undefined): ListedPayment[] {
