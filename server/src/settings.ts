@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { authSettings } from "./auth/settings";
+import { authSettings, checkSmsRequest } from "./auth/settings";
 import { httpSettings } from "./http/settings";
 import { lenderSettings } from "./lender/settings";
 import { gatewaySettings } from "./payments/settings";
@@ -29,7 +29,7 @@ const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 
 export function readSettings(environment: Environment): Settings {
-    return readEnvironment(settingsSchema, environment);
+    return readEnvironment(settingsSchema.superRefine(checkSmsRequest), environment);
 }
 
 export function readEnvironment<T>(schema: z.ZodType<T>, environment: Environment): T {

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { placeholdersIn } from "./smsTemplate";
+import { asIs, fillTemplate, placeholdersIn } from "./smsTemplate";
 
 const count = z.coerce.number().int().min(1);
 
@@ -69,3 +69,27 @@ export const authSettings = {
     SMS_CAP_TOTAL_HOUR: count.default(20_000),
     SIGN_IN_EVENT_DAYS: count.max(36_500).default(400),
 };
+
+type AuthSettings = z.infer<z.ZodObject<typeof authSettings>>;
+
+/** Catches at start a request that could never deliver a code. */
+export function checkSmsRequest(settings: AuthSettings, context: z.RefinementCtx): void {
+    const { SMS_URL, SMS_HEADERS, SMS_BODY = "", SMS_BODY_FORMAT } = settings;
+    const fault = (name: string, message: string) =>
+        context.addIssue({ code: "custom", path: [name], message });
+    const used = [SMS_URL, SMS_BODY, ...Object.values(SMS_HEADERS)].flatMap(placeholdersIn);
+    if (!used.includes("mobile")) fault("SMS_URL", "SMS_URL or SMS_BODY must hold {{mobile}}");
+    if (!used.includes("text") && !used.includes("code")) {
+        fault("SMS_URL", "SMS_URL or SMS_BODY must hold {{text}} or {{code}}");
+    }
+    if (!SMS_BODY || SMS_BODY_FORMAT !== "json") return;
+    try {
+        const sample = { mobile: "9", templateId: "1", code: "01", text: "a" };
+        JSON.parse(fillTemplate(SMS_BODY, sample, asIs));
+    } catch {
+        fault(
+            "SMS_BODY",
+            "is not JSON; put {{text}} and {{code}} in quotes, or set SMS_BODY_FORMAT",
+        );
+    }
+}

@@ -51,3 +51,5 @@ export function tally(replies) {
 
 export const times = (count, call) =>
     Promise.all(Array.from({ length: count }, (_, index) => call(index)));
+
+export const refused = (status, code, more = {}) => ({ status, body: { code, ...more } });
