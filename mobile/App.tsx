@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 
 import { AppProviders } from "./src/AppProviders";
+import { CrashBoundary } from "./src/crashes/CrashBoundary";
 import { SessionGate } from "./src/session/SessionGate";
 import { startSession } from "./src/session/start";
 import { usePreferencesRestored } from "./src/usePreferencesRestored";
@@ -10,7 +11,9 @@ export default function App() {
     if (!usePreferencesRestored()) return null;
     return (
         <AppProviders>
-            <SessionGate />
+            <CrashBoundary>
+                <SessionGate />
+            </CrashBoundary>
         </AppProviders>
     );
 }

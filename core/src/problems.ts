@@ -60,6 +60,9 @@ export const PROBLEMS = {
     tooManyAttachments: "You can attach up to 3 photos.",
     attachmentTooLarge: "A photo must be 5 MB or less.",
     attachmentType: "A photo must be a JPEG or PNG image.",
+    requestLimit: "You have raised many requests today. Please try tomorrow.",
+    commentLimit: "You have sent many comments today. Please try tomorrow.",
+    photoLimit: "You have sent many photos today. Send this without them.",
     commentsClosed: "This request is finished, so it takes no more comments.",
 } as const;
 

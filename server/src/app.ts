@@ -15,6 +15,7 @@ import { lenderRoutes } from "./lender/routes";
 import { loanRoutes } from "./loans/routes";
 import { gatewayCallbackRoutes, paymentRoutes } from "./payments/routes";
 import { referralRoutes } from "./referrals/routes";
+import { requestRoutes } from "./requests/routes";
 import type { Services } from "./services";
 
 const JSON_BODY_LIMIT_BYTES = 32 * 1024;
@@ -27,6 +28,7 @@ const FEATURES = [
     lenderRoutes,
     loanRoutes,
     referralRoutes,
+    requestRoutes,
     paymentRoutes,
     gatewayCallbackRoutes,
 ];

@@ -1,5 +1,109 @@
-import { Text } from "react-native";
+import { REQUEST_CATEGORIES } from "@loan-account/core";
+import { newRequestSchema } from "@loan-account/core/schemas";
+import { FormikProvider, useFormik } from "formik";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
 
-export default function NewRequestScreen() {
-    return <Text role="heading">NewRequest</Text>;
+import { ApiError, errorText } from "../api";
+import { useLoans } from "../api/loans";
+import { useCreateRequest } from "../api/requests";
+import { Button } from "../components/Button";
+import { DetailFrame } from "../components/DetailFrame";
+import { FormSelect, FormTextField } from "../components/form/FormFields";
+import { showFieldProblems, validateWith } from "../components/form/validation";
+import { useLoanName } from "../components/loans/useLoanName";
+import { Notice } from "../components/Notice";
+import { OfflineNotice } from "../components/OfflineNotice";
+import { QueryPlaceholder } from "../components/QueryView";
+import { PhotoPicker } from "../components/requests/PhotoPicker";
+import { peekAtFile } from "../device/photoFiles";
+import type { Photo } from "../device/photos";
+import type { StackProps } from "../navigation/routes";
+import { useCanWrite, useDraft } from "../session";
+
+export default function NewRequestScreen({ navigation, route }: StackProps<"NewRequest">) {
+    const { t } = useTranslation();
+    const canWrite = useCanWrite();
+    const loans = useLoans();
+    const nameOf = useLoanName();
+    const create = useCreateRequest();
+    const [failure, setFailure] = useState<string>();
+    const [picking, setPicking] = useState(false);
+    const { loanId = "", category = "", description = "" } = route.params ?? {};
+    const blank = { loanId, category, description, photos: [] as Photo[] };
+    // Each way in has its own draft, so a prefilled request never overwrites a typed one.
+    const draft = useDraft<typeof blank>(`request/${loanId}/${category}/${description}`);
+
+    const form = useFormik({
+        initialValues: draft.saved ?? blank,
+        validate: validateWith(newRequestSchema),
+        async onSubmit(values, helpers) {
+            setFailure(undefined);
+            const { photos } = values;
+            // A saved draft can outlive its files.
+            const files = await Promise.allSettled(photos.map(({ uri }) => peekAtFile(uri)));
+            const gone = photos.find((_, index) => files[index]?.status === "rejected");
+            if (gone) return setFailure(`${gone.name}: ${t("requests.noPhotos")}`);
+            try {
+                const { id } = await create.mutateAsync({
+                    ...newRequestSchema.parse(values),
+                    photos,
+                });
+                draft.clear();
+                navigation.replace("RequestDetail", { requestId: id });
+            } catch (error) {
+                const fields = error instanceof ApiError ? error.fields : {};
+                const refused = photos.find((_, index) => fields[`attachments.${index}`]);
+                if (refused) setFailure(`${refused.name}: ${errorText(t, error)}`);
+                else if (!showFieldProblems(helpers, values, fields))
+                    setFailure(errorText(t, error));
+            }
+        },
+    });
+    useEffect(() => draft.save(form.values), [draft, form.values]);
+
+    const loanOptions = (loans.data ?? []).map((loan) => {
+        const { title, details } = nameOf(loan);
+        return { value: loan.id, label: details, detail: title };
+    });
+    const tray = (
+        <>
+            <OfflineNotice />
+            {canWrite && failure ? <Notice tone="danger" message={failure} /> : null}
+            <Button
+                label={t("requests.submit")}
+                loading={form.isSubmitting}
+                disabled={!canWrite || picking}
+                onPress={form.handleSubmit}
+            />
+        </>
+    );
+
+    return (
+        <FormikProvider value={form}>
+            <DetailFrame title={t("requests.new")} tray={tray}>
+                <FormSelect
+                    name="category"
+                    label={t("requests.category")}
+                    options={REQUEST_CATEGORIES.map((value) => ({
+                        value,
+                        label: t(`requests.categories.${value}`),
+                    }))}
+                />
+                <QueryPlaceholder query={loans} />
+                <FormSelect
+                    name="loanId"
+                    label={t("requests.loan")}
+                    options={[...loanOptions, { value: "", label: t("requests.noLoan") }]}
+                />
+                <FormTextField name="description" multiline label={t("requests.description")} />
+                <PhotoPicker
+                    photos={form.values.photos}
+                    disabled={picking || form.isSubmitting}
+                    onPicking={setPicking}
+                    onChange={(photos) => form.setFieldValue("photos", photos)}
+                />
+            </DetailFrame>
+        </FormikProvider>
+    );
 }

@@ -1,5 +1,82 @@
-import { Text } from "react-native";
+import { isRequestOpen } from "@loan-account/core";
+import { useTranslation } from "react-i18next";
 
-export default function RequestDetailScreen() {
-    return <Text role="heading">RequestDetail</Text>;
+import { useLoans } from "../api/loans";
+import { useRequest } from "../api/requests";
+import { AppText } from "../components/AppText";
+import { Card } from "../components/Card";
+import { DetailFrame } from "../components/DetailFrame";
+import { useLoanName } from "../components/loans/useLoanName";
+import { Notice } from "../components/Notice";
+import { QueryView } from "../components/QueryView";
+import { Attachment } from "../components/requests/Attachment";
+import { CommentForm } from "../components/requests/CommentForm";
+import { REQUEST_TONES, useRequestTitle } from "../components/requests/requestWords";
+import { SectionHeading } from "../components/SectionHeading";
+import { StatusPill } from "../components/StatusPill";
+import { Timeline } from "../components/Timeline";
+import { useDates } from "../i18n/dates";
+import type { StackProps } from "../navigation/routes";
+
+export default function RequestDetailScreen({ route }: StackProps<"RequestDetail">) {
+    const { t } = useTranslation();
+    const dates = useDates();
+    const titleOf = useRequestTitle();
+    const nameOf = useLoanName();
+    const query = useRequest(route.params.requestId);
+    const loan = useLoans().data?.find(({ id }) => id === query.data?.loanId);
+
+    return (
+        <DetailFrame
+            title={query.data ? titleOf(query.data) : t("common.tabs.Requests")}
+            subtitle={query.data && t("requests.number", { number: query.data.requestNo })}
+            onRefresh={query.refetch}
+        >
+            <QueryView query={query}>
+                {(request) => (
+                    <>
+                        <Card>
+                            <StatusPill
+                                label={t(`requests.statuses.${request.status}`)}
+                                tone={REQUEST_TONES[request.status]}
+                            />
+                            {loan ? (
+                                <AppText variant="small">{nameOf(loan).details}</AppText>
+                            ) : null}
+                            <AppText>{request.description}</AppText>
+                            {request.attachments.map((path, index) => (
+                                <Attachment
+                                    key={path}
+                                    path={path}
+                                    label={t("requests.photo", { number: index + 1 })}
+                                />
+                            ))}
+                        </Card>
+                        <SectionHeading title={t("requests.progress")} />
+                        <Card>
+                            <Timeline
+                                steps={request.timeline.map(({ status, at, remark }) => ({
+                                    title: t(`requests.statuses.${status}`),
+                                    date: dates.dateTime(at),
+                                    note: remark,
+                                    tone: REQUEST_TONES[status],
+                                }))}
+                            />
+                        </Card>
+                        {request.comments.map(({ id, author, text, createdAt }) => (
+                            <Card key={id}>
+                                <AppText variant="caption">{`${t(`requests.authors.${author}`)} · ${dates.dateTime(createdAt)}`}</AppText>
+                                <AppText>{text}</AppText>
+                            </Card>
+                        ))}
+                        {isRequestOpen(request.status) ? (
+                            <CommentForm requestId={request.id} />
+                        ) : (
+                            <Notice message={t("problems.commentsClosed")} />
+                        )}
+                    </>
+                )}
+            </QueryView>
+        </DetailFrame>
+    );
 }

@@ -1,5 +1,71 @@
-import { Text } from "react-native";
+import type { ServiceRequest } from "@loan-account/core";
+import MessageSquare from "lucide-react-native/icons/message-square";
+import Plus from "lucide-react-native/icons/plus";
+import { useTranslation } from "react-i18next";
 
-export default function RequestsScreen() {
-    return <Text role="heading">Requests</Text>;
+import { useRefreshOnFocus } from "../api";
+import { useRequests } from "../api/requests";
+import { Button } from "../components/Button";
+import { CardRow } from "../components/CardRow";
+import { EmptyState } from "../components/EmptyState";
+import { pagingProps } from "../components/Paging";
+import { QueryPlaceholder, SavedDataNotice } from "../components/QueryView";
+import { REQUEST_TONES, useRequestTitle } from "../components/requests/requestWords";
+import { RowGap } from "../components/RowGap";
+import { StatusPill } from "../components/StatusPill";
+import { TabFrame } from "../components/TabFrame";
+import { useDates } from "../i18n/dates";
+import type { TabProps } from "../navigation/routes";
+
+export default function RequestsScreen({ navigation }: TabProps<"Requests">) {
+    const { t } = useTranslation();
+    const dates = useDates();
+    const titleOf = useRequestTitle();
+    const query = useRequests();
+    useRefreshOnFocus(query.refetch);
+
+    const renderItem = ({ item }: { item: ServiceRequest }) => (
+        <CardRow
+            icon={MessageSquare}
+            tone={REQUEST_TONES[item.status]}
+            title={titleOf(item)}
+            details={[
+                t("requests.number", { number: item.requestNo }),
+                dates.short(item.createdAt),
+            ]}
+            status={
+                <StatusPill
+                    label={t(`requests.statuses.${item.status}`)}
+                    tone={REQUEST_TONES[item.status]}
+                />
+            }
+            onPress={() => navigation.navigate("RequestDetail", { requestId: item.id })}
+        />
+    );
+
+    return (
+        <TabFrame
+            eyebrow={t("requests.eyebrow")}
+            title={t("common.tabs.Requests")}
+            onRefresh={query.refetch}
+            list={{
+                data: query.data?.pages.flatMap((page) => page.items),
+                renderItem,
+                ItemSeparatorComponent: RowGap,
+                ListEmptyComponent: query.data ? (
+                    <EmptyState icon={MessageSquare} title={t("requests.empty")} />
+                ) : (
+                    <QueryPlaceholder query={query} />
+                ),
+                ...pagingProps(query),
+            }}
+        >
+            <SavedDataNotice query={query} />
+            <Button
+                icon={Plus}
+                label={t("requests.new")}
+                onPress={() => navigation.navigate("NewRequest")}
+            />
+        </TabFrame>
+    );
 }

@@ -1,3 +1,4 @@
+import { wipePhotos } from "../device/photoFiles";
 import { wipeSharedFiles } from "../device/shareFile";
 import { clearReminders } from "../reminders/scheduler";
 
@@ -5,4 +6,4 @@ import { clearReminders } from "../reminders/scheduler";
  * What must go at logout besides the customer's shelf (cache, drafts, screen). It is a list because
  * a module that registered itself would be missed when it had not been loaded since launch.
  */
-export const WIPES: (() => unknown)[] = [clearReminders, wipeSharedFiles];
+export const WIPES: (() => unknown)[] = [clearReminders, wipePhotos, wipeSharedFiles];

@@ -1,6 +1,11 @@
-import { customerSchema, profileUpdateSchema } from "@loan-account/core/schemas";
+import {
+    accountDeletionSchema,
+    customerSchema,
+    profileUpdateSchema,
+} from "@loan-account/core/schemas";
 import type { Api } from "../http/api";
 import type { Services } from "../services";
+import { deleteAccount } from "./deletion";
 import { readProfile, updateProfile } from "./profile";
 
 export function customerRoutes(api: Api, { db }: Services): void {
@@ -8,6 +13,17 @@ export function customerRoutes(api: Api, { db }: Services): void {
 
     api.get("/me", { schema: { summary: "The signed-in customer", response } }, ({ viewer }) =>
         readProfile(db, viewer),
+    );
+
+    api.delete(
+        "/me",
+        {
+            schema: {
+                summary: "Erase the account, or ask the lender to",
+                response: { 200: accountDeletionSchema },
+            },
+        },
+        ({ viewer }) => deleteAccount(db, viewer),
     );
 
     api.put(

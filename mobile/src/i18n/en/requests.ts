@@ -1,1 +1,41 @@
-export const requests = {};
+export const requests = {
+    eyebrow: "Help without a branch visit",
+    new: "New request",
+    empty: "No requests yet",
+    number: "Request {{number}}",
+    category: "What is it about?",
+    loan: "Loan account",
+    noLoan: "Not about a loan",
+    description: "Description",
+    photosHint: "Up to 3 photos, JPEG or PNG.",
+    camera: "Take a photo",
+    gallery: "Choose photos",
+    remove: "Remove {{name}}",
+    photo: "Photo {{number}}",
+    noPhotos:
+        "We could not get the photo. Check the permission in Settings, or send the request without it.",
+    submit: "Submit request",
+    progress: "Progress",
+    comment: "Add a comment",
+    send: "Send comment",
+    authors: {
+        customer: "You",
+        staff: "Our team",
+    },
+    categories: {
+        statement: "Statement request",
+        nocClosure: "NOC or closure",
+        emiDateChange: "EMI date change",
+        contactUpdate: "Contact update",
+        paymentIssue: "Payment issue",
+        other: "Other",
+    },
+    statuses: {
+        submitted: "Submitted",
+        inProgress: "In progress",
+        awaitingCustomer: "Waiting for you",
+        resolved: "Resolved",
+        closed: "Closed",
+        rejected: "Rejected",
+    },
+};

@@ -52,5 +52,8 @@ export const problems: Strings["problems"] = {
     tooManyAttachments: "आप ज़्यादा से ज़्यादा 3 फ़ोटो जोड़ सकते हैं।",
     attachmentTooLarge: "फ़ोटो 5 MB या उससे छोटी होनी चाहिए।",
     attachmentType: "फ़ोटो JPEG या PNG होनी चाहिए।",
+    requestLimit: "आज आप बहुत से अनुरोध कर चुके हैं। कल कोशिश करें।",
+    commentLimit: "आज आप बहुत सी टिप्पणियाँ भेज चुके हैं। कल कोशिश करें।",
+    photoLimit: "आज आप बहुत सी फ़ोटो भेज चुके हैं। इसे बिना फ़ोटो भेजें।",
     commentsClosed: "यह अनुरोध पूरा हो चुका है, इसलिए अब टिप्पणी नहीं जोड़ी जा सकती।",
 };

@@ -1,3 +1,42 @@
 import type { Strings } from "../en";
 
-export const requests: Strings["requests"] = {};
+export const requests: Strings["requests"] = {
+    eyebrow: "शाखा आए बिना मदद",
+    new: "नया अनुरोध",
+    empty: "अभी कोई अनुरोध नहीं",
+    number: "अनुरोध {{number}}",
+    category: "किस बारे में है?",
+    loan: "लोन खाता",
+    noLoan: "लोन के बारे में नहीं",
+    description: "विवरण",
+    photosHint: "3 फ़ोटो तक, JPEG या PNG।",
+    camera: "फ़ोटो खींचें",
+    gallery: "फ़ोटो चुनें",
+    remove: "{{name}} हटाएँ",
+    photo: "फ़ोटो {{number}}",
+    noPhotos: "फ़ोटो नहीं मिल सकी। सेटिंग में अनुमति देखें, या बिना फ़ोटो अनुरोध भेजें।",
+    submit: "अनुरोध भेजें",
+    progress: "प्रगति",
+    comment: "टिप्पणी जोड़ें",
+    send: "टिप्पणी भेजें",
+    authors: {
+        customer: "आप",
+        staff: "हमारी टीम",
+    },
+    categories: {
+        statement: "स्टेटमेंट का अनुरोध",
+        nocClosure: "NOC या लोन बंद करना",
+        emiDateChange: "EMI की तारीख बदलना",
+        contactUpdate: "संपर्क बदलाव",
+        paymentIssue: "भुगतान की समस्या",
+        other: "अन्य",
+    },
+    statuses: {
+        submitted: "भेजा गया",
+        inProgress: "काम जारी है",
+        awaitingCustomer: "आपके जवाब का इंतज़ार",
+        resolved: "हल हो गया",
+        closed: "बंद",
+        rejected: "अस्वीकृत",
+    },
+};

@@ -1,3 +1,42 @@
 import type { Strings } from "../en";
 
-export const requests: Strings["requests"] = {};
+export const requests: Strings["requests"] = {
+    eyebrow: "கிளைக்கு வராமலே உதவி",
+    new: "புதிய கோரிக்கை",
+    empty: "இன்னும் கோரிக்கைகள் இல்லை",
+    number: "கோரிக்கை {{number}}",
+    category: "எதைப் பற்றியது?",
+    loan: "கடன் கணக்கு",
+    noLoan: "கடன் பற்றியது அல்ல",
+    description: "விவரம்",
+    photosHint: "3 படங்கள் வரை, JPEG அல்லது PNG.",
+    camera: "படம் எடு",
+    gallery: "படங்களைத் தேர்வுசெய்",
+    remove: "{{name}} படத்தை நீக்கு",
+    photo: "படம் {{number}}",
+    noPhotos: "படம் கிடைக்கவில்லை. அமைப்புகளில் அனுமதியைப் பாருங்கள், அல்லது படமின்றி அனுப்புங்கள்.",
+    submit: "கோரிக்கையை அனுப்பு",
+    progress: "முன்னேற்றம்",
+    comment: "கருத்தைச் சேர்",
+    send: "கருத்தை அனுப்பு",
+    authors: {
+        customer: "நீங்கள்",
+        staff: "எங்கள் குழு",
+    },
+    categories: {
+        statement: "கணக்கு அறிக்கை",
+        nocClosure: "NOC அல்லது கடன் முடிப்பு",
+        emiDateChange: "EMI தேதி மாற்றம்",
+        contactUpdate: "தொடர்பு விவர மாற்றம்",
+        paymentIssue: "கட்டணச் சிக்கல்",
+        other: "மற்றவை",
+    },
+    statuses: {
+        submitted: "அனுப்பப்பட்டது",
+        inProgress: "நடைபெறுகிறது",
+        awaitingCustomer: "உங்கள் பதில் தேவை",
+        resolved: "தீர்க்கப்பட்டது",
+        closed: "முடிந்தது",
+        rejected: "நிராகரிக்கப்பட்டது",
+    },
+};

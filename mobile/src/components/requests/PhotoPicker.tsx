@@ -1,0 +1,72 @@
+import { MAX_PHOTOS } from "@loan-account/core";
+import Cross from "lucide-react-native/icons/x";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Image, StyleSheet, View } from "react-native";
+
+import { pickPhotos, type Photo } from "../../device/photos";
+import { layout } from "../../styles";
+import { radius } from "../../theme";
+import { AppText } from "../AppText";
+import { Button } from "../Button";
+import { Card } from "../Card";
+import { IconButton } from "../IconButton";
+import { Notice } from "../Notice";
+
+interface PhotoPickerProps {
+    photos: Photo[];
+    disabled: boolean;
+    onPicking: (picking: boolean) => void;
+    onChange: (photos: Photo[]) => void;
+}
+
+export function PhotoPicker({ photos, disabled, onPicking, onChange }: PhotoPickerProps) {
+    const { t } = useTranslation();
+    const [problems, setProblems] = useState<string[]>([]);
+
+    const handlePick = async (source: "camera" | "gallery") => {
+        onPicking(true);
+        try {
+            const { taken, refused } = await pickPhotos(source, MAX_PHOTOS - photos.length);
+            onChange([...photos, ...taken]);
+            setProblems(refused.map(({ name, problem }) => `${name}: ${t(`problems.${problem}`)}`));
+        } catch {
+            setProblems([t("requests.noPhotos")]);
+        } finally {
+            onPicking(false);
+        }
+    };
+
+    return (
+        <View style={layout.tightStack}>
+            <AppText variant="small">{t("requests.photosHint")}</AppText>
+            {photos.map((photo) => (
+                <Card key={photo.uri} style={layout.row}>
+                    <Image source={{ uri: photo.uri }} style={styles.thumbnail} />
+                    <AppText style={layout.fill}>{photo.name}</AppText>
+                    <IconButton
+                        icon={Cross}
+                        label={t("requests.remove", { name: photo.name })}
+                        disabled={disabled}
+                        onPress={() => onChange(photos.filter((other) => other !== photo))}
+                    />
+                </Card>
+            ))}
+            {problems.length > 0 ? <Notice tone="danger" message={problems.join("\n")} /> : null}
+            {(["camera", "gallery"] as const).map((source) => (
+                <Button
+                    key={source}
+                    compact
+                    variant="secondary"
+                    label={t(`requests.${source}`)}
+                    disabled={disabled}
+                    onPress={() => handlePick(source)}
+                />
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    thumbnail: { width: 56, height: 56, borderRadius: radius.row },
+});

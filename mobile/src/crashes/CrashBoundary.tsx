@@ -1,0 +1,52 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { Component, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { EmptyState } from "../components/EmptyState";
+import { currentSession } from "../session/state";
+import { layout } from "../styles";
+import { useTheme } from "../theme";
+import { reportCrash, startCrashReports } from "./reports";
+
+interface CrashBoundaryProps {
+    children: ReactNode;
+}
+
+export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: boolean }> {
+    override state = { crashed: false };
+
+    static getDerivedStateFromError() {
+        return { crashed: true };
+    }
+
+    override componentDidMount() {
+        void startCrashReports();
+    }
+
+    override componentDidCatch(error: unknown) {
+        // Otherwise the app would reopen on the screen that crashed.
+        void currentSession()?.account.shelf.remove("navigation");
+        void reportCrash(error);
+    }
+
+    override render() {
+        if (!this.state.crashed) return this.props.children;
+        return <Crashed onRestart={() => this.setState({ crashed: false })} />;
+    }
+}
+
+function Crashed({ onRestart }: { onRestart: () => void }) {
+    const { t } = useTranslation();
+    const { colors } = useTheme();
+    return (
+        <View style={[layout.fill, layout.centered, { backgroundColor: colors.page }]}>
+            <EmptyState
+                icon={CircleAlert}
+                title={t("profile.crash.title")}
+                message={t("profile.crash.message")}
+                action={{ label: t("profile.crash.restart"), onPress: onRestart }}
+            />
+        </View>
+    );
+}

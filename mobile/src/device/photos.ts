@@ -1,0 +1,66 @@
+import { judgePhoto, MAX_PHOTOS, type PhotoType, type ProblemCode } from "@loan-account/core";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import {
+    launchCameraAsync,
+    launchImageLibraryAsync,
+    requestCameraPermissionsAsync,
+    UIImagePickerPreferredAssetRepresentationMode,
+    type ImagePickerAsset,
+} from "expo-image-picker";
+import { Platform } from "react-native";
+
+import { peekAtFile } from "./photoFiles";
+
+const LONGEST_SIDE_PX = 2000;
+
+export interface Photo {
+    uri: string;
+    name: string;
+    type: PhotoType;
+}
+
+async function judged(uri: string) {
+    const { head, size } = await peekAtFile(uri);
+    return { uri, ...judgePhoto(head, size) };
+}
+
+async function shrink({ uri, width, height }: ImagePickerAsset): Promise<string> {
+    const context = ImageManipulator.manipulate(uri);
+    if (Math.max(width, height) > LONGEST_SIDE_PX)
+        context.resize(width > height ? { width: LONGEST_SIDE_PX } : { height: LONGEST_SIDE_PX });
+    const image = await context.renderAsync();
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.7 })).uri;
+}
+
+async function prepare(asset: ImagePickerAsset) {
+    const picked = await judged(asset.uri);
+    // JPEG would lose a PNG's transparency. Shrinking cures a phone's HEIC or oversized originals.
+    const asPicked = "problem" in picked ? Platform.OS === "web" : picked.type === "image/png";
+    return asPicked ? picked : shrink(asset).then(judged, () => picked);
+}
+
+async function launch(source: "camera" | "gallery", room: number) {
+    if (source === "gallery")
+        return launchImageLibraryAsync({
+            allowsMultipleSelection: true,
+            selectionLimit: room || MAX_PHOTOS,
+            preferredAssetRepresentationMode:
+                UIImagePickerPreferredAssetRepresentationMode.Compatible,
+        });
+    if (!(await requestCameraPermissionsAsync()).granted) throw new Error("Camera refused");
+    return launchCameraAsync();
+}
+
+/** Takes up to `room` photos. Rejects when the camera or gallery cannot be used. */
+export async function pickPhotos(source: "camera" | "gallery", room: number) {
+    const taken: Photo[] = [];
+    const refused: { name: string; problem: ProblemCode }[] = [];
+    for (const asset of (await launch(source, room)).assets ?? []) {
+        const name = asset.fileName ?? "photo.jpg";
+        const result =
+            taken.length < room ? await prepare(asset) : { problem: "tooManyAttachments" as const };
+        if ("problem" in result) refused.push({ name, problem: result.problem });
+        else taken.push({ name, ...result });
+    }
+    return { taken, refused };
+}
