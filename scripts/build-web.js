@@ -5,6 +5,7 @@ import fs from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
+import zlib from "node:zlib";
 
 const root = fileURLToPath(new URL("..", import.meta.url));
 const mobile = path.join(root, "mobile");
@@ -89,11 +90,24 @@ function deferSharedChunk() {
     fs.writeFileSync(page, html.replace(script[0], "").replace("</head>", `${meta}</head>`));
 }
 
+/** The server sends these copies to browsers that accept them. */
+function compressText() {
+    const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 };
+    for (const name of fs.readdirSync(dist, { recursive: true })) {
+        if (!/\.(js|css)$/.test(name)) continue;
+        const file = path.join(dist, name);
+        const text = fs.readFileSync(file);
+        fs.writeFileSync(`${file}.gz`, zlib.gzipSync(text, { level: 9 }));
+        fs.writeFileSync(`${file}.br`, zlib.brotliCompressSync(text, { params }));
+    }
+}
+
 const inputs = hashOfInputs();
 const isFresh = fs.existsSync(stampFile) && fs.readFileSync(stampFile, "utf8") === inputs;
 
 if (!(isFresh && process.argv.includes("--if-stale"))) {
     exportWeb();
     deferSharedChunk();
+    compressText();
     fs.writeFileSync(stampFile, inputs);
 }

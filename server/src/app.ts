@@ -1,3 +1,4 @@
+import compress from "@fastify/compress";
 import etag from "@fastify/etag";
 import Fastify, { LogController } from "fastify";
 import { serializerCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
@@ -6,10 +7,12 @@ import { authRoutes } from "./auth/routes";
 import { customerRoutes } from "./customers/routes";
 import { requireSessions } from "./http/access";
 import type { Api } from "./http/api";
-import { serveDocs } from "./http/docs";
+import { describeRoutes, serveDocs } from "./http/docs";
 import { answerError, ApiError, validateWithZod } from "./http/errors";
+import { allowOrigins, requestIdOf, secureApi, securePages } from "./http/headers";
 import { healthRoutes } from "./http/health";
 import { loggerOptions, logRequests, type LogSink } from "./http/logging";
+import { limitWrites } from "./http/rateLimit";
 import { serveWebApp } from "./http/webApp";
 import { lenderRoutes } from "./lender/routes";
 import { loanRoutes } from "./loans/routes";
@@ -19,6 +22,9 @@ import { requestRoutes } from "./requests/routes";
 import type { Services } from "./services";
 
 const JSON_BODY_LIMIT_BYTES = 32 * 1024;
+const SLOWEST_UPLOAD_MS = 5 * 60_000;
+// Less than this fits the first few packets anyway.
+const COMPRESS_FROM_BYTES = 4096;
 
 const FEATURES = [
     applicationRoutes,
@@ -34,12 +40,15 @@ const FEATURES = [
 ];
 
 export async function buildApp(services: Services, logSink?: LogSink): Promise<Api> {
+    const { settings } = services;
     const app = Fastify({
-        logger: loggerOptions(services.settings.LOG_LEVEL, logSink),
+        logger: loggerOptions(settings.LOG_LEVEL, logSink),
         logController: new LogController({ disableRequestLogging: true }),
+        genReqId: requestIdOf,
         bodyLimit: JSON_BODY_LIMIT_BYTES,
-        trustProxy:
-            services.settings.TRUSTED_PROXIES.length > 0 && services.settings.TRUSTED_PROXIES,
+        requestTimeout: SLOWEST_UPLOAD_MS,
+        trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+        return503OnClosing: false,
         frameworkErrors: answerError,
     }).withTypeProvider<ZodTypeProvider>();
     app.setValidatorCompiler(validateWithZod);
@@ -48,17 +57,26 @@ export async function buildApp(services: Services, logSink?: LogSink): Promise<A
     app.setNotFoundHandler(() => {
         throw new ApiError(404, "notFound");
     });
+    app.decorate("lifecycle", { draining: false });
     logRequests(app);
+    await allowOrigins(app, settings.CORS_ORIGINS);
+    await describeRoutes(app);
 
-    await serveDocs(app);
-    await serveWebApp(app);
+    await app.register(async (pages: Api) => {
+        await securePages(pages);
+        await serveDocs(pages);
+        await serveWebApp(pages);
+    });
     await app.register(async (api: Api) => {
         await api.register(etag, { weak: true });
-        // Phones are shared, so no browser or proxy may keep a reply; the app has its own cache.
-        api.addHook("onRequest", (_request, reply, done) => {
-            reply.header("cache-control", "no-store");
-            done();
+        await api.register(compress, {
+            encodings: ["gzip"],
+            threshold: COMPRESS_FROM_BYTES,
+            zlibOptions: { level: 1 },
+            globalDecompression: false,
         });
+        secureApi(api);
+        await limitWrites(api, settings.WRITES_PER_ADDRESS_MINUTE);
         requireSessions(api, services);
         // Each feature has its own scope, for body parsers that the others must not share.
         for (const feature of FEATURES)

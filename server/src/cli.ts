@@ -11,6 +11,11 @@ program
     .description("run the API, the web app and the sandbox, with sample customers")
     .action(async () => (await import("./demo/command")).runDemo(process.env));
 
+program
+    .command("serve")
+    .description("run the API in production, on PostgreSQL")
+    .action(async () => (await import("./serve/command")).runServe(process.env));
+
 program.addCommand(backOfficeCommand());
 
 try {
@@ -23,7 +28,7 @@ try {
 function explain(error: unknown): unknown {
     if (error instanceof UserError) return error.message;
     if (error instanceof Error && codeOf(error) === "EADDRINUSE") {
-        return `${error.message}. Stop what is using it, or set PORT and SANDBOX_PORT.`;
+        return `${error.message}. Stop what is using it, or change PORT, SANDBOX_PORT or METRICS_PORT.`;
     }
     return error;
 }

@@ -7,7 +7,8 @@ import { UserError } from "./userError";
 
 export type Environment = Record<string, string | undefined>;
 
-const port = z.coerce.number().int().min(0).max(65535);
+export const port = z.coerce.number().int().min(0).max(65535);
+export const postgresUrl = z.url({ protocol: /^postgres(ql)?$/ });
 
 /** Where to listen and where the data is: all that the demo and the back office need to be told. */
 export const placeSettingsSchema = z.object({
@@ -15,10 +16,10 @@ export const placeSettingsSchema = z.object({
     PORT: port.default(3000),
     SANDBOX_PORT: port.default(3001),
     DATA_DIR: z.string().default(".data"),
-    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+    DATABASE_URL: postgresUrl.optional(),
 });
 
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
     ...placeSettingsSchema.shape,
     LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
     ...authSettings,

@@ -13,11 +13,15 @@ export function databaseOver(pool: PostgresPool): Database {
 }
 
 export function connectPostgres(url: string): Database {
+    return databaseOver(createPool(url, { connectionTimeoutMillis: 15_000 }));
+}
+
+export function createPool(url: string, limits: pg.PoolConfig): pg.Pool {
     const types = new pg.TypeOverrides();
     for (const [id, parse] of Object.entries(columnParsers)) types.setTypeParser(Number(id), parse);
-    const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 2000 });
+    const pool = new pg.Pool({ connectionString: url, types, keepAlive: true, ...limits });
     // A broken connection fails its query and leaves the pool; unheard, it would end the process.
     pool.on("error", () => {});
     pool.on("connect", (client) => client.on("error", () => {}));
-    return databaseOver(pool);
+    return pool;
 }

@@ -9,3 +9,9 @@ export function codeOf(error: unknown): string | undefined {
 export function violates(error: unknown, constraint: string): boolean {
     return error instanceof Error && "constraint" in error && error.constraint === constraint;
 }
+
+export class DatabaseUnavailable extends Error {
+    constructor(cause: unknown) {
+        super("The database is not available.", { cause });
+    }
+}

@@ -4,8 +4,8 @@ import { errorSchema } from "@loan-account/core/schemas";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import type { Api } from "./api";
 
-/** OpenAPI at /docs, made from the schemas of the routes registered after this. */
-export async function serveDocs(api: Api): Promise<void> {
+/** Makes OpenAPI from the schemas of the routes registered after this. */
+export async function describeRoutes(api: Api): Promise<void> {
     await api.register(swagger, {
         openapi: {
             info: { title: "Loan Account API", version: "1", description: "Money is in paise." },
@@ -19,5 +19,8 @@ export async function serveDocs(api: Api): Promise<void> {
             return jsonSchemaTransform({ ...document, schema: { ...schema, security, response } });
         },
     });
-    await api.register(swaggerUi, { routePrefix: "/docs" });
+}
+
+export async function serveDocs(pages: Api): Promise<void> {
+    await pages.register(swaggerUi, { routePrefix: "/docs" });
 }

@@ -1,7 +1,7 @@
 import { fieldProblems, PROBLEMS, type ErrorBody, type ProblemCode } from "@loan-account/core";
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaCompiler } from "fastify";
 import type { z } from "zod";
-import { codeOf, NO_LIVE_SESSION } from "../db/errors";
+import { codeOf, DatabaseUnavailable, NO_LIVE_SESSION } from "../db/errors";
 
 type Details = Partial<Omit<ErrorBody, "code">>;
 
@@ -51,17 +51,22 @@ export function answerError(
     request: FastifyRequest,
     reply: FastifyReply,
 ) {
-    const { statusCode, body } = toApiError(error);
+    const { statusCode, body } = toApiError(error, request);
     if (statusCode >= 500) request.log.error({ err: error }, "request failed");
     if (body.retryAfterSeconds) reply.header("retry-after", body.retryAfterSeconds);
     return reply.status(statusCode).send(body);
 }
 
-function toApiError(error: FastifyError | ApiError): ApiError {
+function toApiError(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
     if (error instanceof ApiError) return error;
     if (codeOf(error) === NO_LIVE_SESSION) return new ApiError(401, "unauthenticated");
+    if (error instanceof DatabaseUnavailable) return new ApiError(503, "unavailable");
     const { statusCode = 500, message } = error;
+    // Any library's error can carry a status. Only the framework's own speak of the request.
+    const fromFastify = codeOf(error)?.startsWith("FST_");
+    const aboutRequest = fromFastify || "expose" in error || request.raw.readableAborted;
+    if (statusCode < 400 || statusCode >= 500 || !aboutRequest)
+        return new ApiError(500, "internal");
     if (statusCode === 413) return new ApiError(413, "tooLarge");
-    if (statusCode < 500) return new ApiError(statusCode, "badRequest", { message });
-    return new ApiError(500, "internal");
+    return new ApiError(statusCode, "badRequest", fromFastify ? { message } : {});
 }

@@ -30,6 +30,10 @@ export function loggerOptions(level: string, stream?: LogSink): FastifyServerOpt
 
 /** One line a request. It names the route, not the URL, which can hold a search for a number. */
 export function logRequests(api: Api): void {
+    api.addHook("onRequest", (request, reply, done) => {
+        reply.header("x-request-id", request.id);
+        done();
+    });
     api.addHook("onResponse", (request, reply, done) => {
         request.log.info({
             method: request.method,

@@ -11,6 +11,15 @@ function listOf(item: z.ZodType<string, string>) {
 
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], "must be an address or range");
 
+const origin = z
+    .string()
+    .refine(
+        (text) => URL.canParse(text) && new URL(text).origin === text,
+        "must be an origin with no path, such as https://app.lender.example",
+    );
+
 export const httpSettings = {
+    CORS_ORIGINS: listOf(origin),
+    WRITES_PER_ADDRESS_MINUTE: z.coerce.number().int().min(1).default(12_000),
     TRUSTED_PROXIES: listOf(proxy),
 };

@@ -3,6 +3,8 @@ import fastifyStatic from "@fastify/static";
 import { WEB_APP_DIR } from "../paths";
 import type { Api } from "./api";
 
+const HASHED_NAME = /[-.][0-9a-f]{32}[.@][^/\\]*$/;
+
 export const hasWebApp = () => existsSync(`${WEB_APP_DIR}/index.html`);
 
 export async function serveWebApp(api: Api): Promise<void> {
@@ -12,6 +14,12 @@ export async function serveWebApp(api: Api): Promise<void> {
         prefix: "/app",
         redirect: true,
         preCompressed: true,
+        cacheControl: false,
+        setHeaders(response, path) {
+            const forGood = "public, max-age=31536000, immutable";
+            response.setHeader("cache-control", HASHED_NAME.test(path) ? forGood : "no-cache");
+            response.setHeader("vary", "accept-encoding");
+        },
     });
     api.get("/", (_request, reply) => reply.redirect("/app/"));
 }

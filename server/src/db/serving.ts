@@ -1,0 +1,48 @@
+import type { PostgresPoolClient } from "kysely";
+import pg from "pg";
+import { createPool, databaseOver, type Database } from "./connection";
+import { DatabaseUnavailable } from "./errors";
+
+// Connection faults, exhausted resources, a shutdown or cancel, and a primary that became a replica.
+const OUTAGE = /^(08|53|57|25006)/;
+
+export interface ServingLimits {
+    DATABASE_POOL_SIZE: number;
+    DATABASE_TIMEOUT_MS: number;
+}
+
+/** A pool for answering requests: no wait is longer than the time-out, and an outage says so. */
+export function connectForServing(url: string, limits: ServingLimits): Database {
+    const timeoutMs = limits.DATABASE_TIMEOUT_MS;
+    const pool = createPool(url, {
+        max: limits.DATABASE_POOL_SIZE,
+        connectionTimeoutMillis: timeoutMs,
+    });
+
+    async function connect(): Promise<PostgresPoolClient> {
+        const client = await pool.connect().catch((cause: unknown) => {
+            throw new DatabaseUnavailable(cause);
+        });
+        let broken = false;
+
+        async function query(text: string, parameters: unknown[]) {
+            // A silent server cannot be asked to cancel, so its connection is cut.
+            const timer = setTimeout(() => client.connection.stream.destroy(), timeoutMs);
+            try {
+                return await client.query(text, parameters);
+            } catch (error) {
+                if (error instanceof pg.DatabaseError && !OUTAGE.test(error.code ?? ""))
+                    throw error;
+                broken = true;
+                throw new DatabaseUnavailable(error);
+            } finally {
+                clearTimeout(timer);
+            }
+        }
+        return {
+            query: query as unknown as PostgresPoolClient["query"],
+            release: () => client.release(broken),
+        };
+    }
+    return databaseOver({ connect, end: () => pool.end() });
+}
