@@ -5,8 +5,9 @@ import { parse } from "csv-parse/sync";
 import { sql } from "kysely";
 import { describe, expect, test } from "vitest";
 import { asServer } from "../../src/db/scope";
+import { addSamples } from "../../src/demo/samples";
 import { newMobile } from "../support/records";
-import { addTrackedRecords, useBackOffice } from "./support";
+import { addTrackedRecords, sample, useBackOffice } from "./support";
 
 const office = useBackOffice();
 
@@ -205,4 +206,12 @@ test("verify finds figures that were altered behind the triggers", async () => {
     ]);
     await office.product.backOffice("update loans set sanctioned_amount = sanctioned_amount");
     expect((await office.run("verify")).status).toBe(0);
+});
+
+test("the sample files go in beside the demo's own customers, and it all verifies", async () => {
+    const { db, clock } = office.product;
+    await asServer(db, clock.now(), (trx) => addSamples(trx, clock.now()));
+    const files = ["loans", "schedules", "payments"].map((kind) => [kind, sample(`${kind}.csv`)]);
+    expect((await office.import(Object.fromEntries(files))).status).toBe(0);
+    expect(await office.run("verify")).toMatchObject({ status: 0, err: "" });
 });

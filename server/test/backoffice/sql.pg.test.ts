@@ -52,7 +52,7 @@ test("each example in the docs does its job, for a login with only the backoffic
         loan.customer,
         loan,
     );
-    await product.db.updateTable("referrals").set({ mobile: "9000000202" }).execute();
+    await product.db.updateTable("referrals").set({ mobile: "9000007802" }).execute();
     await run("Set a status");
     await run("Comment on a request");
     expect((await seen(`/referrals/${referral.id}`)).status).toBe("contacted");
