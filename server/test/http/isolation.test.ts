@@ -1,0 +1,90 @@
+import { randomUUID } from "node:crypto";
+import { sql } from "kysely";
+import { afterAll, describe, expect, test } from "vitest";
+import { asCustomer } from "../../src/db/scope";
+import { clientOf } from "../support/product";
+import { addOwner, BODIES, isPage, pathOf, startWithRoutes } from "./routeTable";
+
+const PUBLIC = [
+    "GET /health",
+    "GET /lender",
+    "GET /ready",
+    "POST /auth/logout",
+    "POST /auth/otp/request",
+    "POST /auth/otp/verify",
+    "POST /auth/refresh",
+    "POST /gateway/callback",
+];
+
+const { product, routes } = await startWithRoutes({ now: "2027-03-10T06:00:00Z" });
+afterAll(() => product.stop());
+const [owner, other] = [await addOwner(product), await addOwner(product)];
+
+const guarded = routes.filter((route) => !isPage(route) && !PUBLIC.includes(route.name));
+const inputFields = ({ schema }) =>
+    [schema?.body, schema?.querystring].flatMap((part) => Object.keys(part?.shape ?? {}));
+const namesRecord = (route) =>
+    route.url.includes(":") || inputFields(route).some((field) => /^id$|Ids?$/.test(field));
+const cases = (some) => some.map((route) => [route.name, route]);
+
+const call = (client, route, id) =>
+    client[route.method.toLowerCase()](pathOf(route, id), BODIES[route.name]?.(id));
+
+test("only the listed routes are public, and each body has an example", () => {
+    const open = routes.filter(({ config }) => config?.access === "public");
+    expect(open.map(({ name }) => name).sort()).toEqual(PUBLIC);
+    const withBody = routes.filter(({ schema }) => schema?.body).map(({ name }) => name);
+    expect(withBody.sort()).toEqual(Object.keys(BODIES).sort());
+});
+
+test.each(cases(guarded))("%s answers 401 without a live token", async (_, route) => {
+    for (const client of [product.stranger, clientOf(product.url, "made-up")]) {
+        expect((await call(client, route, owner.idFor(route))).status).toBe(401);
+    }
+});
+
+describe("acceptance 12: another customer's record", () => {
+    test.each(cases(guarded.filter(namesRecord)))("is 404 at %s", async (_, route) => {
+        const client = await product.signIn(other);
+        const missing = await call(client, route, randomUUID());
+        const theirs = await call(client, route, owner.idFor(route));
+        expect([theirs.status, theirs.body]).toEqual([404, missing.body]);
+        // The same call works for the owner, so the 404 is about whose record it is.
+        const own = await call(await product.signIn(owner), route, owner.idFor(route));
+        expect(own.status).toBeLessThan(300);
+    });
+
+    const lists = guarded.filter((route) => route.method === "GET" && !namesRecord(route));
+    test.each(cases(lists))("is absent from %s", async (_, { url }) => {
+        const { status, body } = await other.get(`${url}?customerId=${owner.id}`);
+        expect(status).toBe(200);
+        for (const trace of [owner.id, owner.mobile, ...Object.values(owner.ids)]) {
+            expect(JSON.stringify(body)).not.toContain(trace);
+        }
+    });
+});
+
+describe("row-level security", async () => {
+    const { rows: relations } = await sql`
+        select relname as name, relkind as kind, relrowsecurity as secured,
+            has_any_column_privilege('app_customer', oid, 'select') as readable
+        from pg_class where relnamespace = 'public'::regnamespace and relkind in ('r', 'p', 'v', 'm')
+            and relname not like 'kysely%'`.execute(product.db);
+
+    test("is on for every table", () => {
+        const tables = relations.filter(({ kind }) => kind !== "v");
+        expect(tables.length).toBeGreaterThan(10);
+        expect(tables.filter(({ secured }) => !secured)).toEqual([]);
+    });
+
+    test.each(cases(relations.filter(({ readable }) => readable)))(
+        "shows a customer with no records nothing in %s",
+        async (name) => {
+            const viewer = { customerId: randomUUID(), now: product.clock.now() };
+            const { rows } = await asCustomer(product.db, viewer, (trx) =>
+                sql`select from ${sql.table(name)}`.execute(trx),
+            );
+            expect(rows).toEqual([]);
+        },
+    );
+});

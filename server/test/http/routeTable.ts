@@ -1,0 +1,66 @@
+import { subscribe, unsubscribe } from "node:diagnostics_channel";
+import { rupees } from "@loan-account/core";
+import { startProduct } from "../support/product";
+import { addPerson, applicationOf, referralOf } from "../support/referrals";
+
+/** A product, and every route that Fastify was given for it, with a schema or without. */
+export async function startWithRoutes(options?) {
+    const byApp = new Map();
+    const watch = ({ fastify }) => {
+        byApp.set(fastify.server, []);
+        fastify.addHook("onRoute", (route) => void byApp.get(fastify.server).push({ ...route }));
+    };
+    subscribe("fastify.initialization", watch);
+    const product = await startProduct(options);
+    unsubscribe("fastify.initialization", watch);
+    const routes = byApp
+        .get(product.app.server)
+        .flatMap((route) => [route.method].flat().map((method) => ({ ...route, method })))
+        .filter(({ method }) => method !== "HEAD")
+        .map((route) => ({ ...route, name: `${route.method} ${route.url}` }));
+    return { product, routes };
+}
+
+export const isPage = ({ url }) => /^\/($|app|docs)/.test(url);
+
+export const pathOf = ({ url }, id) => url.replace(":id", id).replace(":position", "1");
+
+const description = "Please send my statement.";
+
+/** A good body for each route that takes one. `id` fills any field that names a record. */
+export const BODIES = {
+    "POST /applications": () => applicationOf({ product: "car" }),
+    "PUT /applications/:id/sharing": () => ({ shareWithReferrer: false }),
+    "POST /auth/otp/request": () => ({ mobile: referralOf().mobile }),
+    "POST /auth/otp/verify": () => ({ mobile: referralOf().mobile, code: "123456" }),
+    "POST /auth/refresh": () => ({ refreshToken: "unknown" }),
+    "POST /auth/logout": () => ({ refreshToken: "unknown" }),
+    "PUT /me": () => ({ notifyDue: true }),
+    "POST /payments": (id) => ({ loanId: id, amount: rupees(1), confirmDuplicate: true }),
+    "POST /referrals": () => referralOf(),
+    "POST /referrals/seen": () => ({ upTo: "2027-01-01T00:00:00.000Z" }),
+    "POST /requests": (id) => ({ loanId: id, category: "other", description }),
+    "POST /requests/:id/comments": () => ({ text: description }),
+};
+
+/** A customer with one record of every kind; `ids` holds their ids by the kind's path. */
+export async function addOwner(product) {
+    const owner = await addPerson(product);
+    const loan = await product.addLoan(owner);
+    const form = new FormData();
+    for (const field of Object.entries(BODIES["POST /requests"](loan.id))) form.append(...field);
+    form.append("attachments", new Blob([Buffer.from([0xff, 0xd8, 0xff, 0, 0, 0, 0, 0])]), "a.jpg");
+    const ids = {
+        loans: loan.id,
+        payments: (await owner.post("/payments", BODIES["POST /payments"](loan.id))).body.id,
+        requests: (await owner.post("/requests", form)).body.id,
+        referrals: (await owner.refer()).body.id,
+        applications: (await owner.apply()).body.id,
+        auth: (await owner.read("/auth/sessions")).items[0].id,
+    };
+    return {
+        ...owner,
+        ids,
+        idFor: ({ url }) => ids[url.includes(":id") ? url.split("/")[1] : "loans"],
+    };
+}
