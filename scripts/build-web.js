@@ -1,10 +1,9 @@
 // Exports the web build to mobile/dist. With --if-stale, only when its inputs have changed.
-import { spawnSync } from "node:child_process";
 import { createHash } from "node:crypto";
 import fs from "node:fs";
-import { createRequire } from "node:module";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
+import { runExpo } from "./expo.js";
 import zlib from "node:zlib";
 
 const root = fileURLToPath(new URL("..", import.meta.url));
@@ -38,22 +37,6 @@ function hashOfInputs() {
         hash.update(path.relative(root, file)).update(fs.readFileSync(file));
     }
     return hash.digest("hex");
-}
-
-function exportWeb() {
-    const expo = createRequire(path.join(mobile, "package.json")).resolve("expo/bin/cli");
-    const { status } = spawnSync(process.execPath, [expo, "export", "--platform", "web"], {
-        cwd: mobile,
-        stdio: "inherit",
-        env: {
-            ...process.env,
-            NODE_ENV: "production",
-            EXPO_OFFLINE: "1",
-            EXPO_NO_TELEMETRY: "1",
-            CI: "1",
-        },
-    });
-    if (status !== 0) process.exit(status ?? 1);
 }
 
 /** Metro ends each module with `},ID,DEPENDENCIES);`. Gives null when a chunk reads otherwise. */
@@ -106,7 +89,7 @@ const inputs = hashOfInputs();
 const isFresh = fs.existsSync(stampFile) && fs.readFileSync(stampFile, "utf8") === inputs;
 
 if (!(isFresh && process.argv.includes("--if-stale"))) {
-    exportWeb();
+    runExpo("export", "--platform", "web");
     deferSharedChunk();
     compressText();
     fs.writeFileSync(stampFile, inputs);

@@ -1,3 +1,4 @@
+import { spawnSync } from "node:child_process";
 import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 
@@ -8,4 +9,10 @@ export function findOnPath(...names) {
 
 export function findChromium() {
     return process.env.CHROMIUM_PATH ?? findOnPath("chromium", "chromium-browser", "google-chrome");
+}
+
+/** The folder of PostgreSQL's programs, if a server is installed and not only its client. */
+export function postgresBinDir() {
+    const binDir = spawnSync("pg_config", ["--bindir"], { encoding: "utf8" }).stdout?.trim();
+    return binDir && existsSync(join(binDir, "initdb")) ? binDir : undefined;
 }

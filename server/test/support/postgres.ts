@@ -1,14 +1,11 @@
-import { execFileSync, spawnSync } from "node:child_process";
+import { execFileSync } from "node:child_process";
 import { chmodSync, existsSync, mkdtempSync, rmSync } from "node:fs";
 import { createServer } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { postgresBinDir } from "../../../scripts/programs.js";
 
-/** The folder of PostgreSQL's programs, or null where no server is installed. */
-export function postgresBinDir() {
-    const binDir = spawnSync("pg_config", ["--bindir"], { encoding: "utf8" }).stdout?.trim();
-    return binDir && existsSync(join(binDir, "initdb")) ? binDir : null;
-}
+export { postgresBinDir };
 
 export function freePort(): Promise<number> {
     return new Promise((resolve) => {

@@ -1,0 +1,32 @@
+import { expect, test } from "vitest";
+import { csvLine, html } from "../src";
+import { nameField, textField } from "../src/schemas";
+
+test("a value stays text in a page, and nested templates stay markup", () => {
+    const name = `<b>"A" & 'B'</b>`;
+    expect(html`${[html`<i>${name}</i>`, 0, null]}`.markup).toBe(
+        "<i>&#60;b&#62;&#34;A&#34; &#38; &#39;B&#39;&#60;/b&#62;</i>0",
+    );
+});
+
+test("a cell is never a formula, and a negative amount stays a number", () => {
+    expect(csvLine(["=1+1", " @x", "-2+3", "-250.50", 'a "b", c', null])).toBe(
+        `'=1+1,' @x,'-2+3,-250.50,"a ""b"", c",\r\n`,
+    );
+});
+
+test.each(["Asha", "R. K. Narayan", "आशा वर्मा", "கா. முருகன்", "D'Souza"])(
+    "%s is a name",
+    (name) => {
+        expect(nameField.parse(` ${name.replace(" ", "  ")} `)).toBe(name);
+    },
+);
+
+test.each(["", "  ", "12345", "A\u0000"])("%j is not a name", (name) => {
+    expect(nameField.safeParse(name).success).toBe(false);
+});
+
+test("free text keeps line breaks and emoji, and refuses half a character", () => {
+    expect(textField(20).parse("one\ntwo 🚜")).toBe("one\ntwo 🚜");
+    expect(textField(20).safeParse("\ud83d").error.issues[0].message).toBe("textInvalid");
+});

@@ -1,0 +1,62 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { rupees } from "@loan-account/core";
+import { expect, onTestFinished, test } from "vitest";
+import { prepareDemoDatabase } from "../../src/demo/database";
+import { startDemo } from "../support/command";
+import { cloneEmbedded } from "../support/databases";
+import { clientOf } from "../support/product";
+
+async function signInBySms({ url, sandboxUrl }, mobile) {
+    await clientOf(url).post("/auth/otp/request", { mobile });
+    const [sms] = (await clientOf(sandboxUrl).get(`/sms?mobile=${mobile}`)).body.items;
+    const { body } = await clientOf(url).post("/auth/otp/verify", {
+        mobile,
+        code: sms.text.match(/\d{6}/)[0],
+    });
+    return clientOf(url, body.accessToken);
+}
+
+test("the demo serves its sample customers by SMS code, and keeps their data over a restart", async () => {
+    const DATA_DIR = mkdtempSync(join(tmpdir(), "loan-account-demo-"));
+    let demo = await startDemo({ DATA_DIR });
+    onTestFinished(async () => {
+        await demo.stop();
+        rmSync(DATA_DIR, { recursive: true });
+    });
+
+    const farmer = await signInBySms(demo, "9000000001");
+    expect((await farmer.get("/loans")).body.items).toMatchObject([
+        { amountDue: rupees(12_500), status: "active" },
+    ]);
+    await farmer.put("/me", { email: "farmer@example.com" });
+
+    const fleet = (await (await signInBySms(demo, "9000000002")).get("/loans")).body.items;
+    expect(fleet.map((loan) => loan.status).sort()).toEqual([
+        "active",
+        "active",
+        "active",
+        "closed",
+        "foreclosed",
+        "overdue",
+    ]);
+    expect(fleet.map((loan) => loan.tenureMonths)).toContain(84);
+
+    const { paths } = (await farmer.get("/docs/json")).body;
+    expect(paths["/loans/{id}"].get.security).toEqual([{ accessToken: [] }]);
+
+    expect(await demo.stop()).toBe(0);
+    demo = await startDemo({ DATA_DIR });
+    const again = clientOf(demo.url, farmer.accessToken);
+    expect((await again.get("/me")).body.email).toBe("farmer@example.com");
+    expect((await again.get("/loans")).body.items).toHaveLength(1);
+});
+
+test("the demo refuses a database that it did not set up", async () => {
+    const db = await cloneEmbedded();
+    onTestFinished(() => db.destroy());
+    await expect(prepareDemoDatabase(db, new Date())).rejects.toThrow(
+        "did not set this database up",
+    );
+});
