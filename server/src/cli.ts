@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { Command } from "commander";
 import { backOfficeCommand } from "./backoffice/command";
 import { codeOf } from "./db/errors";

@@ -1,0 +1,22 @@
+// Bundles the `loan-account` command, with core and the locked versions of its libraries.
+import { readFileSync, rmSync } from "node:fs";
+import { build } from "esbuild";
+
+const { dependencies } = JSON.parse(readFileSync("package.json", "utf8"));
+
+rmSync("server/dist", { recursive: true, force: true });
+await build({
+    entryPoints: ["server/src/cli.ts"],
+    outdir: "server/dist",
+    bundle: true,
+    splitting: true,
+    format: "esm",
+    platform: "node",
+    target: "node20",
+    // The package's own dependencies read files beside their code, so they are installed instead.
+    external: Object.keys(dependencies),
+    banner: {
+        js: `import { createRequire as requireFrom } from "node:module";
+const require = requireFrom(import.meta.url);`,
+    },
+});
