@@ -1,0 +1,135 @@
+import { writeFile } from "node:fs/promises";
+import { MAX_PHOTO_BYTES } from "@loan-account/core";
+import { signIn } from "./support/signIn";
+import { expect, expectAccessible, test } from "./support/test";
+
+const DESCRIPTION = "Please send the NOC for my tractor.";
+
+const button = (page, name) => page.getByRole("button", { name });
+const shownText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+const attached = (page) => button(page, /^Remove /);
+
+async function fillNocRequest(page, product) {
+    const customer = await product.addCustomer();
+    const loan = await product.addLoan(customer);
+    await signIn(page, product, customer);
+    await page.getByRole("tab", { name: /^Requests/ }).click();
+    await expect(page.getByText("No requests yet")).toBeVisible();
+    await button(page, "New request").click();
+    await button(page, /^What is it about/).click();
+    await page.getByRole("radio", { name: "NOC or closure" }).click();
+    await button(page, /^Loan account/).click();
+    await page.getByRole("radio", { name: loan.accountNo.slice(-4) }).click();
+    await page.getByLabel("Description").fill(DESCRIPTION);
+    return loan;
+}
+
+/** A screenshot serves as a real picture of either type. */
+async function photo(page, name) {
+    const type = name.endsWith(".png") ? "png" : "jpeg";
+    return { name, buffer: await page.screenshot({ type }) };
+}
+
+/** Goes through the disk, because Playwright is slow to hand a page a large buffer. */
+async function choosePhotos(page, files) {
+    const pathOf = ({ name }) => test.info().outputPath(name);
+    await Promise.all(files.map((file) => writeFile(pathOf(file), file.buffer)));
+    const [chooser] = await Promise.all([
+        page.waitForEvent("filechooser"),
+        button(page, "Choose photos").click(),
+    ]);
+    await chooser.setFiles(files.map(pathOf));
+}
+
+/** The widths of the pictures that the browser has decoded. */
+const widthsOf = (images) => images.evaluateAll((all) => all.map((image) => image.naturalWidth));
+
+function requestsOn(product, loan) {
+    return product.backOffice(
+        `select id, category, description,
+            (select array_agg(content_type order by position) from attachments
+             where request_id = service_requests.id) as photos
+         from service_requests where loan_id = $1`,
+        [loan.id],
+    );
+}
+
+test("acceptance 7: an NOC request with two photos is submitted, taken up and commented on", async ({
+    page,
+    product,
+}) => {
+    const loan = await fillNocRequest(page, product);
+    const { width } = page.viewportSize();
+    await choosePhotos(page, [await photo(page, "rc.jpg"), await photo(page, "receipt.png")]);
+    await expect(attached(page)).toHaveCount(2);
+    await expect.poll(() => widthsOf(page.locator("img"))).toEqual([width, width]);
+    await expectAccessible(page);
+
+    await button(page, "Submit request").click();
+    // Once on the chip and once in the timeline.
+    await expect(shownText(page, "Submitted")).toHaveCount(2);
+    await expect.poll(() => widthsOf(page.getByAltText(/^Photo \d/))).toEqual([width, width]);
+    const [request] = await requestsOn(product, loan);
+    expect(request).toMatchObject({
+        category: "nocClosure",
+        description: DESCRIPTION,
+        photos: ["image/jpeg", "image/png"],
+    });
+
+    await button(page, "Back").click();
+    const row = button(page, /NOC or closure/);
+    await expect(row).toContainText("Submitted");
+    await product.backOffice(
+        "update service_requests set status = 'inProgress', remark = $2 where id = $1",
+        [request.id, "The branch is preparing it"],
+    );
+    await button(page, "Refresh").click();
+    await expect(row).toContainText("In progress");
+    await expectAccessible(page);
+
+    await row.click();
+    await expect(page.getByRole("list")).toContainText("The branch is preparing it");
+    await expect(shownText(page, "In progress")).toHaveCount(2);
+    await page.getByLabel("Add a comment").fill("Please post it to my home.");
+    await button(page, "Send comment").click();
+    await expect(page.getByLabel("Add a comment")).toHaveValue("");
+    await expect(shownText(page, "Please post it to my home.")).toBeVisible();
+    expect(
+        await product.backOffice(
+            "select author, text from request_comments where request_id = $1",
+            [request.id],
+        ),
+    ).toEqual([{ author: "customer", text: "Please post it to my home." }]);
+    await expectAccessible(page);
+});
+
+test("a photo that cannot be sent is refused by name, and the rest is kept", async ({
+    page,
+    product,
+}) => {
+    const loan = await fillNocRequest(page, product);
+    const jpeg = await photo(page, "photo.jpg");
+
+    await choosePhotos(page, [
+        { ...jpeg, name: "large.jpg", buffer: Buffer.concat([jpeg.buffer], MAX_PHOTO_BYTES + 1) },
+        { ...jpeg, name: "letter.jpg", buffer: Buffer.from("%PDF-1.7\n%%EOF\n") },
+    ]);
+    await expect(page.getByText("large.jpg: A photo must be 5 MB or less.")).toBeVisible();
+    await expect(page.getByText("letter.jpg: A photo must be a JPEG or PNG image.")).toBeVisible();
+    await expect(attached(page)).toHaveCount(0);
+
+    await choosePhotos(
+        page,
+        [1, 2, 3, 4].map((number) => ({ ...jpeg, name: `${number}.jpg` })),
+    );
+    await expect(page.getByText("4.jpg: You can attach up to 3 photos.")).toBeVisible();
+    await expect(attached(page)).toHaveCount(3);
+    await expect(page.getByLabel("Description")).toHaveValue(DESCRIPTION);
+    await expectAccessible(page);
+
+    await button(page, "Submit request").click();
+    await expect(page.getByRole("list")).toContainText("Submitted");
+    expect(await requestsOn(product, loan)).toMatchObject([
+        { description: DESCRIPTION, photos: Array(3).fill("image/jpeg") },
+    ]);
+});
