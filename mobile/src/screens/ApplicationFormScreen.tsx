@@ -5,19 +5,17 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { ApiError, errorText } from "../api";
+import { ApiError } from "../api";
 import { useApply, useEligibility } from "../api/applications";
 import { useCustomer } from "../api/customer";
 import { AppText } from "../components/AppText";
-import { Button } from "../components/Button";
 import { Card } from "../components/Card";
 import { DetailFrame } from "../components/DetailFrame";
 import { FormCheckbox, FormTextField } from "../components/form/FormFields";
+import { FormSubmitTray } from "../components/form/FormSubmitTray";
 import { showFieldProblems, validateWith } from "../components/form/validation";
-import { Notice } from "../components/Notice";
-import { OfflineNotice } from "../components/OfflineNotice";
 import type { StackProps } from "../navigation/routes";
-import { useCanWrite, useDraft } from "../session";
+import { useDraft } from "../session";
 import { layout } from "../styles";
 import { radius, space } from "../theme";
 
@@ -45,7 +43,6 @@ export default function ApplicationFormScreen({
 }: StackProps<"ApplicationForm">) {
     const { product } = route.params;
     const { t } = useTranslation();
-    const canWrite = useCanWrite();
     const draft = useDraft<typeof EMPTY>(`application/${product}`);
     const pinCode = useCustomer().data?.pinCode ?? "";
     const referrer = useEligibility().data?.referrerFirstName;
@@ -70,23 +67,7 @@ export default function ApplicationFormScreen({
     });
     useEffect(() => draft.save(form.values), [draft, form.values]);
 
-    const tray = (
-        <>
-            <OfflineNotice />
-            {canWrite && failure ? <Notice tone="danger" message={errorText(t, failure)} /> : null}
-            {form.submitCount > 0 && !form.isValid ? (
-                <AppText variant="small" color="danger" align="center">
-                    {t("problems.invalidInput")}
-                </AppText>
-            ) : null}
-            <Button
-                label={t("applications.submit")}
-                loading={form.isSubmitting}
-                disabled={!canWrite}
-                onPress={form.handleSubmit}
-            />
-        </>
-    );
+    const tray = <FormSubmitTray label={t("applications.submit")} failure={failure} />;
 
     return (
         <FormikProvider value={form}>

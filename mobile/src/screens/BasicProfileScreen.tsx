@@ -5,7 +5,7 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { ApiError, errorText } from "../api";
+import { ApiError } from "../api";
 import { useCustomer, useUpdateProfile } from "../api/customer";
 import { AppText } from "../components/AppText";
 import { Button } from "../components/Button";
@@ -13,11 +13,10 @@ import { Card } from "../components/Card";
 import { FormBirthDateField } from "../components/form/FormBirthDateField";
 import { FormTextField } from "../components/form/FormFields";
 import { FormStateSelect } from "../components/form/FormStateSelect";
+import { FormSubmitTray } from "../components/form/FormSubmitTray";
 import { showFieldProblems, validateWith } from "../components/form/validation";
-import { Notice } from "../components/Notice";
-import { OfflineNotice } from "../components/OfflineNotice";
 import { TabFrame } from "../components/TabFrame";
-import { today, useCanWrite, useDraft, useSession } from "../session";
+import { today, useDraft, useSession } from "../session";
 import { dispatch } from "../session/state";
 import { radius, space } from "../theme";
 
@@ -33,7 +32,6 @@ function validate(values: Values) {
 export default function BasicProfileScreen() {
     const { t } = useTranslation();
     const { mobile, signOut } = useSession();
-    const canWrite = useCanWrite();
     const draft = useDraft<Values>("basicProfile");
     const update = useUpdateProfile();
     const hasProfile = Boolean(useCustomer().data?.fullName);
@@ -61,23 +59,7 @@ export default function BasicProfileScreen() {
         dispatch({ type: "profileSaved" });
     }, [draft, hasProfile]);
 
-    const tray = (
-        <>
-            <OfflineNotice />
-            {canWrite && failure ? <Notice tone="danger" message={errorText(t, failure)} /> : null}
-            {form.submitCount > 0 && !form.isValid ? (
-                <AppText variant="small" color="danger" align="center">
-                    {t("problems.invalidInput")}
-                </AppText>
-            ) : null}
-            <Button
-                label={t("auth.profile.save")}
-                loading={form.isSubmitting}
-                disabled={!canWrite}
-                onPress={form.handleSubmit}
-            />
-        </>
-    );
+    const tray = <FormSubmitTray label={t("auth.profile.save")} failure={failure} />;
 
     return (
         <FormikProvider value={form}>
