@@ -30,7 +30,7 @@ void i18n.use(initReactI18next).init({
     fallbackLng: "en",
     resources: { en: { translation: en } },
     initAsync: false,
-    // React shows strings as text. Whatever builds HTML escapes it with `escapeHtml`.
+    // React shows strings as text. Whatever builds HTML uses core's `html`.
     interpolation: { escapeValue: false },
     react: { useSuspense: false },
 });
